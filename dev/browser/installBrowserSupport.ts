@@ -1,0 +1,34 @@
+import interFontUrl from '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2';
+import { Platform, TextInput } from 'react-native';
+
+const BROWSER_STYLES = `
+  /* Inter resembles the phones' system fonts. */
+  body, body * { font-family: Inter, system-ui, sans-serif !important; }
+  body { -webkit-font-smoothing: antialiased; }
+  * { scrollbar-width: none; }
+  /* Fields draw their own focus border. */
+  input, textarea { outline: none !important; min-width: 0; }
+  /* heroui animates the thumb's "start" offset, which Reanimated does not apply in a browser. */
+  .switch__thumb { left: 2px !important; }
+  [role='switch'][aria-checked='true'] .switch__thumb { left: auto !important; right: 2px !important; }
+`;
+
+function installStyles(): void {
+  const styleElement = document.createElement('style');
+  styleElement.textContent = `
+    @font-face { font-family: Inter; font-weight: 100 900; src: url(${interFontUrl}); }
+    ${BROWSER_STYLES}`;
+  document.head.append(styleElement);
+}
+
+/** `BottomSheetTextInput` calls this function on blur, and react-native-web lacks it. */
+function defineCurrentlyFocusedInput(): void {
+  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+}
+
+/** Corrects the differences between a browser and a phone. Has no effect on a phone. */
+export function installBrowserSupport(): void {
+  if (Platform.OS !== 'web') return;
+  installStyles();
+  defineCurrentlyFocusedInput();
+}
