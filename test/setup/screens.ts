@@ -1,0 +1,23 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { configure } from '@testing-library/react-native';
+import { Uniwind } from 'uniwind';
+
+const ASYNC_QUERY_TIMEOUT_MS = 15_000;
+const STYLESHEETS = ['node_modules/heroui-native/src/styles/theme.css', 'global.css'];
+
+configure({ asyncUtilTimeout: ASYNC_QUERY_TIMEOUT_MS });
+
+function listColorVariables(stylesheet: string): string[] {
+  const stylesheetPath = path.join(process.cwd(), stylesheet);
+  if (!existsSync(stylesheetPath)) return [];
+  return readFileSync(stylesheetPath, 'utf8').match(/--color-[\w-]+/g) ?? [];
+}
+
+// Jest compiles no CSS, so colours that components read in JavaScript need a placeholder value.
+const colorVariables = Object.fromEntries(
+  STYLESHEETS.flatMap(listColorVariables).map((name) => [name, '#808080']),
+);
+Uniwind.updateCSSVariables('light', colorVariables);
+Uniwind.updateCSSVariables('dark', colorVariables);
