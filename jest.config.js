@@ -43,7 +43,7 @@ function createNodeProject(displayName, options) {
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     setupFilesAfterEnv: ['<rootDir>/test/setup/common.ts'],
     transform: {
-      [SCRIPT_PATTERN]: [
+      '\\.(m?js|ts)$': [
         'babel-jest',
         {
           babelrc: false,

@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { configure } from '@testing-library/react-native';
@@ -10,9 +10,7 @@ const STYLESHEETS = ['node_modules/heroui-native/src/styles/theme.css', 'global.
 configure({ asyncUtilTimeout: ASYNC_QUERY_TIMEOUT_MS });
 
 function listColorVariables(stylesheet: string): string[] {
-  const stylesheetPath = path.join(process.cwd(), stylesheet);
-  if (!existsSync(stylesheetPath)) return [];
-  return readFileSync(stylesheetPath, 'utf8').match(/--color-[\w-]+/g) ?? [];
+  return readFileSync(path.join(__dirname, '../..', stylesheet), 'utf8').match(/--color-[\w-]+/g) ?? [];
 }
 
 // Jest compiles no CSS, so colours that components read in JavaScript need a placeholder value.
