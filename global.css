@@ -91,3 +91,12 @@
   --color-very-high: var(--very-high);
   --color-very-high-fill: var(--very-high-fill);
 }
+
+@theme {
+  --text-xs: 0.8125rem;
+  --text-xs--line-height: calc(18 / 13);
+  --text-5xl: 2.75rem;
+  --text-5xl--line-height: 1.1;
+  --text-6xl: 4.25rem;
+  --text-6xl--line-height: 1.1;
+}

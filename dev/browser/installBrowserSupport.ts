@@ -1,5 +1,6 @@
 import interFontUrl from '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2';
 import { Platform, TextInput } from 'react-native';
+import { emulateFontScale } from './emulateFontScale';
 
 const BROWSER_STYLES = `
   /* Inter resembles the phones' system fonts. */
@@ -26,9 +27,14 @@ function defineCurrentlyFocusedInput(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 }
 
-/** Corrects the differences between a browser and a phone. Has no effect on a phone. */
+/**
+ * Corrects the differences between a browser and a phone, and applies the `fontScale` query
+ * parameter. Has no effect on a phone.
+ */
 export function installBrowserSupport(): void {
   if (Platform.OS !== 'web') return;
   installStyles();
   defineCurrentlyFocusedInput();
+  const fontScale = Number(new URLSearchParams(window.location.search).get('fontScale'));
+  if (fontScale > 0) emulateFontScale(fontScale);
 }

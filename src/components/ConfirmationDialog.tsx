@@ -1,0 +1,51 @@
+import { Dialog } from 'heroui-native/dialog';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Button } from './Button';
+import { resolveConfirmation, useOverlayStore } from './overlays';
+import { SurfaceContext } from './theme';
+
+const MAX_TEXT_HEIGHT_FRACTION = 0.5;
+
+/** Renders the dialog of `requestConfirmation`. */
+export function ConfirmationDialog() {
+  const confirmation = useOverlayStore((state) => state.confirmation);
+  const { height } = useWindowDimensions();
+  if (!confirmation) return null;
+  const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive } = confirmation;
+  return (
+    <Dialog isOpen onOpenChange={() => resolveConfirmation(false)}>
+      {/* A full-window overlay would appear above the app lock. */}
+      <Dialog.Portal disableFullWindowOverlay>
+        <Dialog.Overlay accessible={false} tabIndex={-1} />
+        <Dialog.Content isSwipeable={false} className="gap-5">
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={{ maxHeight: height * MAX_TEXT_HEIGHT_FRACTION }}
+            contentContainerClassName="gap-1.5"
+          >
+            <Dialog.Title maxFontSizeMultiplier={1.6} className="text-xl font-bold">
+              {title}
+            </Dialog.Title>
+            {message ? (
+              <Dialog.Description maxFontSizeMultiplier={2}>{message}</Dialog.Description>
+            ) : null}
+          </ScrollView>
+          <SurfaceContext value>
+            <View className="gap-2">
+              <Button
+                label={confirmLabel}
+                variant={isDestructive ? 'danger' : 'primary'}
+                onPress={() => resolveConfirmation(true)}
+              />
+              <Button
+                label={cancelLabel}
+                variant="secondary"
+                onPress={() => resolveConfirmation(false)}
+              />
+            </View>
+          </SurfaceContext>
+        </Dialog.Content>
+      </Dialog.Portal>
+    </Dialog>
+  );
+}

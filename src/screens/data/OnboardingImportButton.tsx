@@ -1,0 +1,3 @@
+export function OnboardingImportButton() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { TabScreen } from '@/components';
+
+export function DiaryScreen() {
+  return <TabScreen title="Diary">{null}</TabScreen>;
+}

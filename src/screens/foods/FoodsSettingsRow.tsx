@@ -1,0 +1,3 @@
+export function FoodsSettingsRow() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { TabScreen } from '@/components';
+
+export function InsightsScreen() {
+  return <TabScreen title="Insights">{null}</TabScreen>;
+}

@@ -1,0 +1,3 @@
+export function PrivacySettingsRow() {
+  return null;
+}

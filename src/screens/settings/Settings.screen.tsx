@@ -1,0 +1,5 @@
+import { TabScreen } from '@/components';
+
+export function SettingsScreen() {
+  return <TabScreen title="Settings">{null}</TabScreen>;
+}
