@@ -1,0 +1,116 @@
+import { getEffectiveMgdl, type GlucoseFlag, type GlucoseValue } from '../glucose';
+import { SECOND_MS, type ZonedTime } from '../time';
+
+/** `GlucoseSeries.flags` holds indexes into this list. The order is part of the stored format. */
+export const SERIES_FLAGS: readonly GlucoseFlag[] = ['normal', 'belowRange', 'aboveRange'];
+
+/** Glucose readings as columns of equal length, ascending by time. The input of all statistics. */
+export interface GlucoseSeries {
+  length: number;
+  timesSeconds: Uint32Array;
+  offsetsMinutes: Int16Array;
+  /** Integer mg/dL; the device's limit for an out-of-range reading. */
+  valuesMgdl: Uint16Array;
+  flags: Uint8Array;
+  /** The seconds that a sensor reading counts for; 1 for every manual reading. */
+  weights: Uint16Array;
+}
+
+export function allocateSeries(length: number): GlucoseSeries {
+  return {
+    length,
+    timesSeconds: new Uint32Array(length),
+    offsetsMinutes: new Int16Array(length),
+    valuesMgdl: new Uint16Array(length),
+    flags: new Uint8Array(length),
+    weights: new Uint16Array(length),
+  };
+}
+
+function copySeries(source: GlucoseSeries, target: GlucoseSeries, targetIndex: number): void {
+  target.timesSeconds.set(source.timesSeconds, targetIndex);
+  target.offsetsMinutes.set(source.offsetsMinutes, targetIndex);
+  target.valuesMgdl.set(source.valuesMgdl, targetIndex);
+  target.flags.set(source.flags, targetIndex);
+  target.weights.set(source.weights, targetIndex);
+}
+
+/** Joins consecutive sensor series. The last reading of a part counts until the next part. */
+export function concatenateSeries(parts: readonly GlucoseSeries[]): GlucoseSeries {
+  const series = allocateSeries(parts.reduce((total, part) => total + part.length, 0));
+  const { timesSeconds, weights } = series;
+  let startIndex = 0;
+  for (const part of parts) {
+    copySeries(part, series, startIndex);
+    if (startIndex > 0 && part.length > 0) {
+      const spacingSeconds = timesSeconds[startIndex]! - timesSeconds[startIndex - 1]!;
+      weights[startIndex - 1] = Math.min(weights[startIndex - 1]!, spacingSeconds);
+    }
+    startIndex += part.length;
+  }
+  return series;
+}
+
+/** A view of the readings from `startIndex` up to, and excluding, `endIndex`. */
+export function sliceSeries(
+  series: GlucoseSeries,
+  startIndex: number,
+  endIndex: number,
+): GlucoseSeries {
+  return {
+    length: Math.max(0, endIndex - startIndex),
+    timesSeconds: series.timesSeconds.subarray(startIndex, endIndex),
+    offsetsMinutes: series.offsetsMinutes.subarray(startIndex, endIndex),
+    valuesMgdl: series.valuesMgdl.subarray(startIndex, endIndex),
+    flags: series.flags.subarray(startIndex, endIndex),
+    weights: series.weights.subarray(startIndex, endIndex),
+  };
+}
+
+/** The index of the first reading at or after `timeMs`; `series.length` if there is none. */
+export function findSeriesIndex(series: GlucoseSeries, timeMs: number): number {
+  let lowIndex = 0;
+  let highIndex = series.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex) >>> 1;
+    if (series.timesSeconds[middleIndex]! * SECOND_MS < timeMs) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
+}
+
+/** Splits by local date. Westward travel across midnight can give one date several parts. */
+export function splitSeriesByLocalDay(series: GlucoseSeries): Map<number, GlucoseSeries> {
+  const { timesSeconds, offsetsMinutes, length } = series;
+  const seriesByDay = new Map<number, GlucoseSeries>();
+  let startIndex = 0;
+  while (startIndex < length) {
+    const offsetMinutes = offsetsMinutes[startIndex]!;
+    const dayIndex = Math.floor((timesSeconds[startIndex]! + offsetMinutes * 60) / 86_400);
+    const dayEndSeconds = (dayIndex + 1) * 86_400 - offsetMinutes * 60;
+    let endIndex = startIndex + 1;
+    while (offsetsMinutes[endIndex] === offsetMinutes && timesSeconds[endIndex]! < dayEndSeconds) {
+      endIndex++;
+    }
+    const part = sliceSeries(series, startIndex, endIndex);
+    const earlierPart = seriesByDay.get(dayIndex);
+    seriesByDay.set(dayIndex, earlierPart ? concatenateSeries([earlierPart, part]) : part);
+    startIndex = endIndex;
+  }
+  return seriesByDay;
+}
+
+/** A series in which every reading has the same weight. `readings` ascend by time. */
+export function createManualSeries(
+  readings: readonly (ZonedTime & { glucose: GlucoseValue })[],
+): GlucoseSeries {
+  const series = allocateSeries(readings.length);
+  series.weights.fill(1);
+  readings.forEach((reading, index) => {
+    series.timesSeconds[index] = reading.timeMs / SECOND_MS;
+    series.offsetsMinutes[index] = reading.offsetMinutes;
+    series.valuesMgdl[index] = getEffectiveMgdl(reading.glucose);
+    series.flags[index] = SERIES_FLAGS.indexOf(reading.glucose.flag);
+  });
+  return series;
+}
