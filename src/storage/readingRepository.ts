@@ -1,0 +1,191 @@
+import { getEffectiveMgdl } from '@/domain/glucose';
+import { DUPLICATE_WINDOW_MS, ReadingSet, type SensorReading } from '@/domain/readings';
+import { WritableState } from '@/domain/state';
+import {
+  concatenateSeries,
+  findSeriesIndex,
+  type GlucoseSeries,
+  sliceSeries,
+} from '@/domain/statistics/series';
+import {
+  compareByTime,
+  getLocalDayIndex,
+  getUtcDayIndex,
+  SECOND_MS,
+  type TimeRange,
+} from '@/domain/time';
+
+import { DayTable } from './dayTable';
+import {
+  decodeDaySeries,
+  decodeReadingDay,
+  encodeReadingDay,
+  type ReadingDay,
+} from './readingCodec';
+import type { RecordStore } from './recordStore';
+
+const EMPTY_DAY: ReadingDay = { readings: [], deletedReadings: [] };
+const CACHED_DAY_COUNT = 16;
+// The limits of the stored columns.
+const MAX_TIME_MS = 0xffff_ffff * SECOND_MS;
+const MAX_VALUE_MGDL = 0xffff;
+
+/** Truncates the time to whole seconds. Throws for a reading that the columns cannot hold. */
+function normalizeReading(reading: SensorReading): SensorReading {
+  const { timeMs, offsetMinutes } = reading;
+  const valueMgdl = getEffectiveMgdl(reading.glucose);
+  const isValid =
+    timeMs >= SECOND_MS && timeMs <= MAX_TIME_MS && valueMgdl >= 1 && valueMgdl <= MAX_VALUE_MGDL;
+  if (!isValid || !Number.isInteger(offsetMinutes)) {
+    throw new RangeError(
+      `Invalid reading: timeMs ${timeMs}, offsetMinutes ${offsetMinutes}, valueMgdl ${valueMgdl}`,
+    );
+  }
+  const fractionMs = timeMs % SECOND_MS;
+  return fractionMs === 0 ? reading : { ...reading, timeMs: timeMs - fractionMs };
+}
+
+function groupByUtcDay(readings: readonly SensorReading[]): Map<number, SensorReading[]> {
+  const readingsByDay = new Map<number, SensorReading[]>();
+  for (const reading of readings) {
+    const dayIndex = getUtcDayIndex(reading.timeMs);
+    const dayReadings = readingsByDay.get(dayIndex);
+    if (dayReadings) dayReadings.push(reading);
+    else readingsByDay.set(dayIndex, [reading]);
+  }
+  return readingsByDay;
+}
+
+export class ReadingRepository {
+  readonly revision: WritableState<number>;
+  private readonly days: DayTable<ReadingDay>;
+
+  constructor(private readonly records: RecordStore) {
+    this.days = new DayTable(records, 'readings', decodeReadingDay, CACHED_DAY_COUNT);
+    this.revision = new WritableState(0, records.logError);
+  }
+
+  listUtcDays(): readonly number[] {
+    return this.days.listDays();
+  }
+
+  findLatestUtcDay(dayIndex: number): number | undefined {
+    return this.days.findLatestDay(dayIndex);
+  }
+
+  /** `readings` ascend by time. */
+  readUtcDay(dayIndex: number): ReadingDay {
+    return this.days.readDay(dayIndex) ?? EMPTY_DAY;
+  }
+
+  listInRange({ startMs, endMs }: TimeRange): SensorReading[] {
+    return this.listUtcDayReadings(getUtcDayIndex(startMs), getUtcDayIndex(endMs)).filter(
+      ({ timeMs }) => timeMs >= startMs && timeMs < endMs,
+    );
+  }
+
+  /** The readings whose own local date is `dayIndex`. */
+  listLocalDay(dayIndex: number): SensorReading[] {
+    return this.listUtcDayReadings(dayIndex - 1, dayIndex + 1).filter(
+      (reading) => getLocalDayIndex(reading) === dayIndex,
+    );
+  }
+
+  /** Reads only the columns that statistics need; far faster than `listInRange`. */
+  readSeries({ startMs, endMs }: TimeRange): GlucoseSeries {
+    const parts: GlucoseSeries[] = [];
+    for (let dayIndex = getUtcDayIndex(startMs); dayIndex <= getUtcDayIndex(endMs); dayIndex++) {
+      const part = this.records.read(this.days.getKey(dayIndex), decodeDaySeries);
+      if (part) parts.push(part);
+    }
+    const series = concatenateSeries(parts);
+    return sliceSeries(series, findSeriesIndex(series, startMs), findSeriesIndex(series, endMs));
+  }
+
+  /** The `readings` that duplicate no stored reading, deleted reading or earlier element. */
+  filterNewReadings(readings: readonly SensorReading[]): SensorReading[] {
+    const knownReadings = new ReadingSet();
+    const loadedDays = new Set<number>();
+    const loadDay = (dayIndex: number) => {
+      if (loadedDays.has(dayIndex)) return;
+      loadedDays.add(dayIndex);
+      const day = this.readUtcDay(dayIndex);
+      for (const reading of day.readings) knownReadings.add(reading);
+      for (const reading of day.deletedReadings) knownReadings.add(reading);
+    };
+    return readings.map(normalizeReading).filter((reading) => {
+      loadDay(getUtcDayIndex(reading.timeMs - DUPLICATE_WINDOW_MS));
+      loadDay(getUtcDayIndex(reading.timeMs + DUPLICATE_WINDOW_MS));
+      if (knownReadings.has(reading)) return false;
+      knownReadings.add(reading);
+      return true;
+    });
+  }
+
+  /** Stores and returns the new `readings`. Each day is one write, so a repeat is harmless. */
+  addReadings(readings: readonly SensorReading[]): SensorReading[] {
+    const newReadings = this.filterNewReadings(readings);
+    this.updateDays(newReadings, (day, additions) => ({
+      ...day,
+      readings: [...day.readings, ...additions].sort(compareByTime),
+    }));
+    return newReadings;
+  }
+
+  /** Removes `readings`, where stored, and leaves a tombstone for each. */
+  deleteReadings(readings: readonly SensorReading[]): void {
+    this.updateDays(readings.map(normalizeReading), (day, deletions) => ({
+      readings: subtractReadings(day.readings, deletions),
+      deletedReadings: [...subtractReadings(day.deletedReadings, deletions), ...deletions].sort(
+        compareByTime,
+      ),
+    }));
+  }
+
+  /** Removes `readings` and their tombstones, so that they can be added again. */
+  purgeReadings(readings: readonly SensorReading[]): void {
+    this.updateDays(readings.map(normalizeReading), (day, removals) => ({
+      readings: subtractReadings(day.readings, removals),
+      deletedReadings: subtractReadings(day.deletedReadings, removals),
+    }));
+  }
+
+  notifyChange(): void {
+    this.revision.setState(this.revision.getState() + 1);
+  }
+
+  private updateDays(
+    readings: readonly SensorReading[],
+    updateDay: (day: ReadingDay, dayReadings: SensorReading[]) => ReadingDay,
+  ): void {
+    if (readings.length === 0) return;
+    try {
+      for (const [dayIndex, dayReadings] of groupByUtcDay(readings)) {
+        const day = updateDay(this.readUtcDay(dayIndex), dayReadings);
+        const isEmpty = day.readings.length + day.deletedReadings.length === 0;
+        const text = isEmpty ? null : encodeReadingDay(day);
+        this.records.write(new Map([[this.days.getKey(dayIndex), text]]));
+        if (text !== null) this.days.cacheDay(dayIndex, text, day);
+      }
+    } finally {
+      this.notifyChange();
+    }
+  }
+
+  private listUtcDayReadings(firstDayIndex: number, lastDayIndex: number): SensorReading[] {
+    const readings: SensorReading[] = [];
+    for (let dayIndex = firstDayIndex; dayIndex <= lastDayIndex; dayIndex++) {
+      readings.push(...this.readUtcDay(dayIndex).readings);
+    }
+    return readings;
+  }
+}
+
+function getReadingKey(reading: SensorReading): string {
+  return `${reading.timeMs}/${getEffectiveMgdl(reading.glucose)}/${reading.origin}`;
+}
+
+function subtractReadings(readings: readonly SensorReading[], removals: SensorReading[]) {
+  const removedKeys = new Set(removals.map(getReadingKey));
+  return readings.filter((reading) => !removedKeys.has(getReadingKey(reading)));
+}
