@@ -1,0 +1,6 @@
+import type { CoreAdapters } from '../adapters';
+import type { HealthStore } from './healthStore';
+
+export function createNativeHealthStore(_core: CoreAdapters): HealthStore {
+  return {};
+}

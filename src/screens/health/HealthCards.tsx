@@ -1,0 +1,3 @@
+export function HealthCards() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FoodResponse(_props: { foodId: string }) {
+  return null;
+}

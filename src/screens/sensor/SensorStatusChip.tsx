@@ -1,0 +1,3 @@
+export function SensorStatusChip() {
+  return null;
+}

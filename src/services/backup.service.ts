@@ -1,0 +1,5 @@
+import type { ServiceContext } from './serviceContext';
+
+export class BackupService {
+  constructor(private readonly context: ServiceContext) {}
+}

@@ -1,0 +1,5 @@
+import type { ServiceContext } from './serviceContext';
+
+export class DiaryListService {
+  constructor(private readonly context: ServiceContext) {}
+}
