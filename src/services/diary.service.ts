@@ -60,6 +60,7 @@ export class DiaryService {
       deletedAtMs: getVersionMs(entry),
     }));
     this.repository.entries.applyChanges({
+      isUserEdit: true,
       tombstones,
       saved: saved.map((entry) => ({ ...entry, updatedAtMs: getVersionMs(entry) })),
     });

@@ -38,6 +38,8 @@ export interface EntryChanges {
   tombstones?: readonly Tombstone[];
   /** Each one replaces the entry or tombstone with its id on its day. */
   saved?: readonly Entry[];
+  /** False for an import, a restore or a sync, which trigger no health write and no reminder. */
+  isUserEdit?: boolean;
 }
 
 export interface EntryChangeEvent {
