@@ -1,0 +1,5 @@
+import type { PanelSectionProps } from './controls';
+
+export function LiveStatusSection(_props: PanelSectionProps) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { PanelSectionProps } from './controls';
+
+export function NotificationsSection(_props: PanelSectionProps) {
+  return null;
+}
