@@ -16,7 +16,7 @@ import { type GlucoseEffect, planType1Day, type Type1Day } from './type1Day';
 
 export const SAMPLE_ORIGIN = 'Simulated sensor';
 
-const BASELINE_MGDL = 122;
+const BASELINE_MGDL = 130;
 const LOW_WIDTH_MINUTES = 55;
 const MINUTES_PER_DAY = 1440;
 const SENSOR_MIN_MGDL = 40;
