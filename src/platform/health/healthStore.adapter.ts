@@ -2,5 +2,5 @@ import type { CoreAdapters } from '../adapters';
 import type { HealthStore } from './healthStore';
 
 export function createNativeHealthStore(_core: CoreAdapters): HealthStore {
-  return {};
+  throw new Error('Not implemented');
 }
