@@ -28,6 +28,22 @@ function defineCurrentlyFocusedInput(): void {
 }
 
 /**
+ * A browser scrolls even clipped containers to reveal a focused input, which displaces a sheet that
+ * is still sliding in.
+ */
+function preventClippedContainerScrolling(): void {
+  document.addEventListener(
+    'scroll',
+    ({ target }) => {
+      if (target instanceof Element && getComputedStyle(target).overflowY === 'hidden') {
+        target.scrollTop = 0;
+      }
+    },
+    { capture: true },
+  );
+}
+
+/**
  * Corrects the differences between a browser and a phone, and applies the `fontScale` query
  * parameter. Has no effect on a phone.
  */
@@ -35,6 +51,7 @@ export function installBrowserSupport(): void {
   if (Platform.OS !== 'web') return;
   installStyles();
   defineCurrentlyFocusedInput();
+  preventClippedContainerScrolling();
   const fontScale = Number(new URLSearchParams(window.location.search).get('fontScale'));
   if (fontScale > 0) emulateFontScale(fontScale);
 }

@@ -1,10 +1,12 @@
 import { Dialog } from 'heroui-native/dialog';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { Button } from './Button';
 import { resolveConfirmation, useOverlayStore } from './overlays';
 import { SurfaceContext } from './theme';
 
 const MAX_TEXT_HEIGHT_FRACTION = 0.5;
+const CONTENT_ANIMATION = { entering: FadeIn.duration(150), exiting: FadeOut.duration(100) };
 
 /** Renders the dialog of `requestConfirmation`. */
 export function ConfirmationDialog() {
@@ -17,7 +19,7 @@ export function ConfirmationDialog() {
       {/* A full-window overlay would appear above the app lock. */}
       <Dialog.Portal disableFullWindowOverlay>
         <Dialog.Overlay accessible={false} tabIndex={-1} />
-        <Dialog.Content isSwipeable={false} className="gap-5">
+        <Dialog.Content isSwipeable={false} animation={CONTENT_ANIMATION} className="gap-5">
           <ScrollView
             alwaysBounceVertical={false}
             style={{ maxHeight: height * MAX_TEXT_HEIGHT_FRACTION }}

@@ -27,7 +27,7 @@ function HeaderSurface({ children }: { children: ReactNode }) {
 }
 
 const TITLE_ROW_CLASSES =
-  'min-h-11 flex-1 flex-row flex-wrap content-center items-center justify-between gap-x-3';
+  'min-h-11 flex-1 flex-row flex-wrap content-center items-center justify-between gap-x-3 gap-y-1';
 
 export function TabHeader({ title, accessory }: HeaderProps) {
   return (

@@ -7,7 +7,7 @@ import { SHEET_PORTAL_HOST } from './Sheet';
 import { Toast } from './Toast';
 
 /**
- * Layers sheets, the confirmation dialog and the toast over `children`, in that order, and hides
+ * Layers sheets, the toast and the confirmation dialog over `children`, in that order, and hides
  * the covered layers from screen readers.
  */
 export function OverlayHost({ children }: { children: ReactNode }) {
@@ -29,10 +29,10 @@ export function OverlayHost({ children }: { children: ReactNode }) {
           {children}
         </View>
         <PortalHost name={SHEET_PORTAL_HOST} />
+        <Toast />
       </View>
       <ConfirmationDialog />
       <PortalHost />
-      <Toast />
     </View>
   );
 }

@@ -5,7 +5,15 @@ import BottomSheet, {
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from 'heroui-native/portal';
-import { createContext, useContext, useEffect, useId, useRef, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useId,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -37,14 +45,7 @@ interface SheetProps {
 const FooterContentContext = createContext<ReactNode>(null);
 
 function SheetFooter(props: BottomSheetFooterProps) {
-  const insets = useSafeAreaInsets();
-  return (
-    <BottomSheetFooter {...props}>
-      <View className="gap-2 bg-surface px-4 pt-2" style={{ paddingBottom: insets.bottom + 12 }}>
-        {useContext(FooterContentContext)}
-      </View>
-    </BottomSheetFooter>
-  );
+  return <BottomSheetFooter {...props}>{useContext(FooterContentContext)}</BottomSheetFooter>;
 }
 
 function SheetBackground({ style }: BottomSheetBackgroundProps) {
@@ -61,6 +62,7 @@ function SheetHandle() {
 
 function OpenSheet({ title, accessory, footer, onClose, confirmClose, children }: SheetProps) {
   const sheetRef = useRef<BottomSheet>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
   const insets = useSafeAreaInsets();
 
   async function requestClose() {
@@ -74,6 +76,16 @@ function OpenSheet({ title, accessory, footer, onClose, confirmClose, children }
 
   useEffect(registerOpenSheet, []);
   useBackButton(requestClose);
+
+  const footerContent = (
+    <View
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      className="gap-2 bg-surface px-4 pt-2"
+      style={{ paddingBottom: insets.bottom + 12 }}
+    >
+      {footer}
+    </View>
+  );
 
   return (
     <View
@@ -100,7 +112,7 @@ function OpenSheet({ title, accessory, footer, onClose, confirmClose, children }
         pointerEvents="box-none"
         style={StyleSheet.absoluteFill}
       >
-        <FooterContentContext value={footer}>
+        <FooterContentContext value={footerContent}>
           <BottomSheet
             ref={sheetRef}
             // The default groups all of the content into one accessibility element on iOS.
@@ -115,13 +127,10 @@ function OpenSheet({ title, accessory, footer, onClose, confirmClose, children }
             footerComponent={footer ? SheetFooter : undefined}
             onClose={requestClose}
           >
-            <BottomSheetScrollView
-              keyboardShouldPersistTaps="handled"
-              enableFooterMarginAdjustment={Boolean(footer)}
-            >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               <View
                 className="gap-3 px-4"
-                style={{ paddingBottom: footer ? 8 : insets.bottom + 16 }}
+                style={{ paddingBottom: footer ? footerHeight + 8 : insets.bottom + 16 }}
               >
                 <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
                   <Text variant="title" role="heading" className="shrink">

@@ -8,6 +8,7 @@ export { FieldMessage } from './FieldMessage';
 export { FormNumberField, FormTextField } from './FormFields';
 export { StackHeader, TabHeader } from './Header';
 export { Icon, IconTile, type IconComponent } from './Icon';
+export { Logo } from './Logo';
 export { Notice } from './Notice';
 export { NumberField } from './NumberField';
 export { confirmDiscard, requestConfirmation, showToast } from './overlays';
