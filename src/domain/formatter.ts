@@ -152,3 +152,8 @@ export function formatDuration(durationMs: number): string {
 export function formatAge(timeMs: number, nowMs: number): string {
   return nowMs - timeMs < MINUTE_MS ? 'just now' : `${formatDuration(nowMs - timeMs)} ago`;
 }
+
+/** "1 meal" or "3 meals". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}

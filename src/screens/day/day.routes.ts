@@ -1,5 +1,14 @@
 import type { RouteTable } from '@/navigation/routeTable';
 
-export type DayRouteParams = Record<never, undefined>;
+import { DayScreen } from './Day.screen';
+import { DayReadingsScreen } from './DayReadings.screen';
 
-export const dayRoutes: RouteTable<DayRouteParams> = {};
+export type DayRouteParams = {
+  Day: { dayIndex: number };
+  DayReadings: { dayIndex: number };
+};
+
+export const dayRoutes: RouteTable<DayRouteParams> = {
+  Day: DayScreen,
+  DayReadings: DayReadingsScreen,
+};

@@ -1,0 +1,27 @@
+import { ChartCard, Text } from '@/components';
+import { formatCount } from '@/domain/formatter';
+import type { GlucoseSummary } from '@/domain/statistics/summary';
+import { convertMgdlToMmol } from '@/domain/units';
+import { useAppNavigation } from '@/navigation/navigation';
+import { useFormatter } from '@/stores/useFormatter';
+
+export function DaySensorCard({
+  dayIndex,
+  summary,
+}: {
+  dayIndex: number;
+  summary: GlucoseSummary;
+}) {
+  const navigation = useAppNavigation();
+  const formatter = useFormatter();
+  const average = formatter.formatGlucose(convertMgdlToMmol(summary.meanMgdl));
+  return (
+    <ChartCard
+      title="Sensor"
+      caption={formatCount(summary.readingCount, 'reading')}
+      onPress={() => navigation.navigate('DayReadings', { dayIndex })}
+    >
+      <Text variant="caption">{`Average ${average} ${formatter.glucoseUnitLabel}`}</Text>
+    </ChartCard>
+  );
+}
