@@ -2,6 +2,7 @@ import { cn } from 'heroui-native/utils';
 import { Pressable, View } from 'react-native';
 
 import { Divider, requestConfirmation, showToast, Text, ValueText } from '@/components';
+import { attemptWrite } from '@/components/attemptWrite';
 import { classifyGlucose, GLUCOSE_RANGE_LABELS } from '@/domain/glucose';
 import { getTargetRange } from '@/domain/profile';
 import type { SensorReading } from '@/domain/readings';
@@ -29,11 +30,10 @@ export function ReadingRow({ reading, isFirst, isLast }: ReadingRowProps) {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    diary.deleteReading(reading);
+    if (!isConfirmed || !attemptWrite(() => diary.deleteReading(reading))) return;
     showToast({
       message: 'Reading deleted',
-      action: { label: 'Undo', onPress: () => diary.restoreReading(reading) },
+      action: { label: 'Undo', onPress: () => attemptWrite(() => diary.restoreReading(reading)) },
     });
   };
 
