@@ -6,13 +6,26 @@ import { useThemeColors } from '@/components';
 import { OverlayHost } from '@/components/OverlayHost';
 import { useAlertNavigation } from '@/screens/alerts/useAlertNavigation';
 import { EntrySheet } from '@/screens/entry/Entry.sheet';
+import { OnboardingScreen } from '@/screens/onboarding/Onboarding.screen';
 import { usePrivacyIntent } from '@/screens/privacy/usePrivacyIntent';
 import { useReminderNavigation } from '@/screens/reminders/useReminderNavigation';
+import type { Services } from '@/services/services';
+import { useQuery } from '@/stores/useQuery';
 import { navigationRef } from './navigation';
 import { featureRoutes } from './routes';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
+
+const queryHasProfile = (services: Services) => services.profile.state.getState() !== null;
+
+/**
+ * Onboarding and the tabs share a route, so that a screen which creates the profile, such as
+ * restore, still has a route to return to.
+ */
+function FirstRoute() {
+  return useQuery(queryHasProfile, ['profile']) ? <Tabs /> : <OnboardingScreen />;
+}
 
 /** Navigates in response to notifications and system intents. */
 function ExternalNavigation() {
@@ -41,7 +54,7 @@ export function RootNavigator() {
     >
       <OverlayHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Tabs" component={FirstRoute} />
           {Object.entries(featureRoutes).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />
           ))}
