@@ -61,6 +61,7 @@ export class DiaryService {
     }));
     this.repository.entries.applyChanges({
       isUserEdit: true,
+      removed,
       tombstones,
       saved: saved.map((entry) => ({ ...entry, updatedAtMs: getVersionMs(entry) })),
     });

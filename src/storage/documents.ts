@@ -18,7 +18,7 @@ export const PROFILE_DOCUMENT: DocumentDefinition<Profile | null> = {
   initialValue: null,
 };
 
-function defineCatalogDocument<Item extends CatalogItem>(
+export function defineCatalogDocument<Item extends CatalogItem>(
   name: string,
   itemSchema: z.ZodType<Item>,
 ): DocumentDefinition<Catalog<Item>> {

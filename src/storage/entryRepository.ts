@@ -40,6 +40,8 @@ export interface EntryChanges {
   saved?: readonly Entry[];
   /** False for an import, a restore or a sync, which trigger no health write and no reminder. */
   isUserEdit?: boolean;
+  /** For listeners only: the entries that a user's edit deleted or replaced. */
+  removed?: readonly Entry[];
 }
 
 export interface EntryChangeEvent {
