@@ -1,5 +1,11 @@
-import { getEffectiveMgdl, type GlucoseFlag, type GlucoseValue } from '../glucose';
-import { SECOND_MS, type ZonedTime } from '../time';
+import {
+  createGlucoseValue,
+  getEffectiveMgdl,
+  type GlucoseFlag,
+  type GlucoseValue,
+} from '../glucose';
+import { SECOND_MS, type TimeRange, type ZonedTime } from '../time';
+import { convertMgdlToMmol } from '../units';
 
 /** `GlucoseSeries.flags` holds indexes into this list. The order is part of the stored format. */
 export const SERIES_FLAGS: readonly GlucoseFlag[] = ['normal', 'belowRange', 'aboveRange'];
@@ -15,6 +21,11 @@ export interface GlucoseSeries {
   /** The seconds that a sensor reading counts for; 1 for every manual reading. */
   weights: Uint16Array;
 }
+
+export type GlucoseSource = 'sensor' | 'manual';
+
+/** The two sources are never mixed in one figure, because their weights differ. */
+export type GlucoseSources = Record<GlucoseSource, GlucoseSeries>;
 
 export function allocateSeries(length: number): GlucoseSeries {
   return {
@@ -77,6 +88,18 @@ export function findSeriesIndex(series: GlucoseSeries, timeMs: number): number {
     else highIndex = middleIndex;
   }
   return lowIndex;
+}
+
+/** A view of the readings inside `range`. */
+export function selectSeriesRange(series: GlucoseSeries, range: TimeRange): GlucoseSeries {
+  const startIndex = findSeriesIndex(series, range.startMs);
+  return sliceSeries(series, startIndex, findSeriesIndex(series, range.endMs));
+}
+
+/** The reading at `index`, at the resolution of the series. */
+export function getSeriesGlucose(series: GlucoseSeries, index: number): GlucoseValue {
+  const valueMmol = convertMgdlToMmol(series.valuesMgdl[index]!);
+  return createGlucoseValue(valueMmol, SERIES_FLAGS[series.flags[index]!]);
 }
 
 /** Splits by local date. Westward travel across midnight can give one date several parts. */

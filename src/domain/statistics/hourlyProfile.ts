@@ -1,0 +1,110 @@
+import type { TargetRange } from '../glucose';
+import { listIntegers } from './aggregates';
+import type { GlucoseSeries } from './series';
+import { type GlucoseSummary, summarizeDistribution, type WeightedValues } from './summary';
+
+export const MIN_PROFILE_DAY_COUNT = 5;
+const MIN_PROFILE_WEIGHT_SECONDS = 2 * 3600;
+/** No sensor reports this much; a larger value counts in the last bin. */
+const MAX_BIN_MGDL = 1000;
+const BIN_VALUES_MGDL = listIntegers(0, MAX_BIN_MGDL);
+const PERCENTILE_RANKS = [5, 25, 50, 75, 95];
+
+export type Percentiles = Record<'p5' | 'p25' | 'p50' | 'p75' | 'p95', number>;
+
+export interface ProfileHour {
+  /** The local dates that have a reading in this hour. */
+  dayIndexes: number[];
+  /** In mg/dL; null when the hour has too little data. */
+  percentiles: Percentiles | null;
+}
+
+export interface HourlyProfile {
+  summary: GlucoseSummary;
+  /** One element for each local hour from 0 to 23. */
+  hours: ProfileHour[];
+  /** The weight of each value over all hours. */
+  distribution: WeightedValues;
+}
+
+interface HourHistogram {
+  weightsByMgdl: Uint32Array;
+  totalWeight: number;
+  dayIndexes: number[];
+}
+
+function buildHourHistograms(series: GlucoseSeries): HourHistogram[] {
+  const { length, timesSeconds, offsetsMinutes, valuesMgdl, weights } = series;
+  const histograms = Array.from({ length: 24 }, (): HourHistogram => ({
+    weightsByMgdl: new Uint32Array(MAX_BIN_MGDL + 1),
+    totalWeight: 0,
+    dayIndexes: [],
+  }));
+  const maxBinMgdl = MAX_BIN_MGDL;
+  let index = 0;
+  while (index < length) {
+    // Each iteration takes the consecutive readings of one local hour.
+    const offsetMinutes = offsetsMinutes[index]!;
+    const hourIndex = Math.floor((timesSeconds[index]! + offsetMinutes * 60) / 3600);
+    const hourEndSeconds = (hourIndex + 1) * 3600 - offsetMinutes * 60;
+    const histogram = histograms[hourIndex % 24]!;
+    const { weightsByMgdl, dayIndexes } = histogram;
+    let hourWeight = 0;
+    do {
+      const valueMgdl = valuesMgdl[index]!;
+      const weight = weights[index]!;
+      weightsByMgdl[valueMgdl < maxBinMgdl ? valueMgdl : maxBinMgdl]! += weight;
+      hourWeight += weight;
+      index++;
+    } while (offsetsMinutes[index] === offsetMinutes && timesSeconds[index]! < hourEndSeconds);
+    histogram.totalWeight += hourWeight;
+    const dayIndex = Math.floor(hourIndex / 24);
+    if (dayIndexes[dayIndexes.length - 1] !== dayIndex) dayIndexes.push(dayIndex);
+  }
+  return histograms;
+}
+
+/**
+ * Finds, for each rank, the smallest value whose cumulative weight reaches it. The same scan adds
+ * the histogram to `totalWeightsByMgdl`.
+ */
+function scanHistogram(histogram: HourHistogram, totalWeightsByMgdl: Uint32Array): Percentiles {
+  const { weightsByMgdl, totalWeight } = histogram;
+  let valueMgdl = -1;
+  let cumulativeWeight = 0;
+  const [p5 = 0, p25 = 0, p50 = 0, p75 = 0, p95 = 0] = [...PERCENTILE_RANKS, 100].map((rank) => {
+    const rankWeight = (totalWeight * rank) / 100;
+    while (cumulativeWeight < rankWeight) {
+      const weight = weightsByMgdl[++valueMgdl]!;
+      cumulativeWeight += weight;
+      totalWeightsByMgdl[valueMgdl]! += weight;
+    }
+    return valueMgdl;
+  });
+  return { p5, p25, p50, p75, p95 };
+}
+
+/**
+ * The mean, SD, ranges and hourly percentiles of a sensor series, from one pass over its readings.
+ * Returns null for a series without readings.
+ */
+export function calculateHourlyProfile(
+  series: GlucoseSeries,
+  target: TargetRange,
+): HourlyProfile | null {
+  const totalWeightsByMgdl = new Uint32Array(MAX_BIN_MGDL + 1);
+  const hours = buildHourHistograms(series).map((histogram) => {
+    const { dayIndexes, totalWeight } = histogram;
+    const percentiles = scanHistogram(histogram, totalWeightsByMgdl);
+    const hasEnoughData =
+      dayIndexes.length >= MIN_PROFILE_DAY_COUNT && totalWeight >= MIN_PROFILE_WEIGHT_SECONDS;
+    return { dayIndexes, percentiles: hasEnoughData ? percentiles : null };
+  });
+  const distribution = { valuesMgdl: BIN_VALUES_MGDL, weights: totalWeightsByMgdl };
+  const summary = summarizeDistribution(distribution, series, target);
+  return summary && { summary, hours, distribution };
+}
+
+export function hasPercentiles(hours: readonly ProfileHour[]): boolean {
+  return hours.some((hour) => hour.percentiles !== null);
+}

@@ -1,0 +1,43 @@
+import { MINUTE_MS, SECOND_MS } from '../time';
+import { findSeriesIndex, type GlucoseSeries, type GlucoseSources } from './series';
+
+export const MEAL_RESPONSE_MINUTES = 180;
+/** How far a reading may lie from the moment that it stands for. */
+export const READING_TOLERANCE_MINUTES = 30;
+/** A reading logged with a meal can carry a slightly later time. */
+const SAME_MOMENT_MINUTES = 5;
+
+function findNearestMgdl(series: GlucoseSeries, timeMs: number, maxMinutesAfter: number) {
+  const nextIndex = findSeriesIndex(series, timeMs);
+  const minutesAfter =
+    ((series.timesSeconds[nextIndex] ?? Infinity) * SECOND_MS - timeMs) / MINUTE_MS;
+  const minutesBefore =
+    (timeMs - (series.timesSeconds[nextIndex - 1] ?? -Infinity) * SECOND_MS) / MINUTE_MS;
+  if (minutesAfter <= maxMinutesAfter && minutesAfter < minutesBefore) {
+    return series.valuesMgdl[nextIndex]!;
+  }
+  return minutesBefore <= READING_TOLERANCE_MINUTES ? series.valuesMgdl[nextIndex - 1]! : null;
+}
+
+/** The sensor reading nearest to the start of a meal, or else the nearest manual one. */
+export function findMgdlBeforeMeal(
+  { sensor, manual }: GlucoseSources,
+  mealTimeMs: number,
+): number | null {
+  return (
+    findNearestMgdl(sensor, mealTimeMs, SAME_MOMENT_MINUTES) ??
+    findNearestMgdl(manual, mealTimeMs, SAME_MOMENT_MINUTES)
+  );
+}
+
+/** The sensor reading nearest to 3 hours after a meal, or else the nearest manual one. */
+export function findMgdlAfterMeal(
+  { sensor, manual }: GlucoseSources,
+  mealTimeMs: number,
+): number | null {
+  const timeMs = mealTimeMs + MEAL_RESPONSE_MINUTES * MINUTE_MS;
+  return (
+    findNearestMgdl(sensor, timeMs, READING_TOLERANCE_MINUTES) ??
+    findNearestMgdl(manual, timeMs, READING_TOLERANCE_MINUTES)
+  );
+}
