@@ -1,14 +1,116 @@
-import type { ServiceContext, ServiceLifecycle } from './serviceContext';
+import type { SensorReading } from '@/domain/readings';
+import type { BluetoothSelection, SourceSelection } from '@/domain/sensor';
+import type { ReadableState, Unsubscribe } from '@/domain/state';
+import { DAY_MS } from '@/domain/time';
+import type { SensorSource } from '@/platform/sensor/sensorSource';
+import type { ScanResult } from '@/platform/sensor/sensorSources';
+
 import type { AlertService } from './alert.service';
 import type { LiveStatusService } from './liveStatus.service';
+import { ReadingIngestor } from './sensor/readingIngestor';
 import type { SensorStateService } from './sensorState.service';
+import type { ServiceContext, ServiceLifecycle } from './serviceContext';
+
+const MAX_BACKFILL_MS = 14 * DAY_MS;
+
+/** Runs the selected source, with or without a mounted screen. */
 export class SensorService implements ServiceLifecycle {
+  /** Readings that are held in memory because their write failed. */
+  readonly unsavedReadings: ReadableState<readonly SensorReading[]>;
+  private readonly ingestor: ReadingIngestor;
+  private source: SensorSource | null = null;
+  private subscriptions: Unsubscribe[] = [];
+
   constructor(
     private readonly context: ServiceContext,
     private readonly sensorState: SensorStateService,
     private readonly alerts: AlertService,
     private readonly liveStatus: LiveStatusService,
-  ) {}
+  ) {
+    this.ingestor = new ReadingIngestor(context, sensorState, alerts, liveStatus);
+    this.unsavedReadings = this.ingestor.unsavedReadings;
+  }
 
-  async refresh(): Promise<void> {}
+  start(): void {
+    const selection = this.sensorState.selection.getState();
+    if (selection) this.startSource(selection);
+  }
+
+  /** Resolves once missed readings are stored and their alert is delivered. */
+  async refresh(): Promise<void> {
+    this.ingestor.storeReadings([]);
+    await this.source?.syncReadings();
+  }
+
+  async reset(): Promise<void> {
+    this.ingestor.unsavedReadings.setState([]);
+    await this.stopSource();
+  }
+
+  stop(): void {
+    void this.stopSource();
+  }
+
+  /** Replaces the current source. Rejects, and keeps the current source, when the write fails. */
+  async connectSource(selection: SourceSelection): Promise<void> {
+    this.sensorState.selectSource(selection);
+    void this.stopSource();
+    await this.startSource(selection).syncReadings();
+  }
+
+  /** Keeps the stored readings. Rejects, and keeps the source, when the write fails. */
+  async removeSource(): Promise<void> {
+    this.sensorState.selectSource(null);
+    await Promise.allSettled([
+      this.stopSource(),
+      this.alerts.cancelNoReadingsAlert(),
+      this.liveStatus.refresh(),
+    ]);
+  }
+
+  scanForSensors(
+    onFound: (sensor: BluetoothSelection) => void,
+    signal: AbortSignal,
+  ): Promise<ScanResult> {
+    return this.context.adapters.sensorSources.scanForSensors(onFound, signal);
+  }
+
+  openAppSettings(): Promise<void> {
+    return this.context.adapters.sensorSources.openAppSettings();
+  }
+
+  private createSource(selection: SourceSelection): SensorSource {
+    const getResumeTimeMs = () => this.getResumeTimeMs();
+    if (selection.kind === 'health') throw new Error('Unsupported source kind health');
+    return this.context.adapters.sensorSources.createSource(selection, getResumeTimeMs);
+  }
+
+  private getResumeTimeMs(): number {
+    const nowMs = this.context.adapters.clock.getTimeMs();
+    const resumeMs = this.sensorState.progress.getState().resumeMs ?? 0;
+    return Math.min(nowMs, Math.max(resumeMs, nowMs - MAX_BACKFILL_MS));
+  }
+
+  private startSource(selection: SourceSelection): SensorSource {
+    const source = this.createSource(selection);
+    this.source = source;
+    this.subscriptions = [
+      source.onReading((batch) => this.ingestor.ingestBatch(batch)),
+      source.onStatusChange(() => this.sensorState.sourceStatus.setState(source.getStatus())),
+    ];
+    source.startListening();
+    return source;
+  }
+
+  private async stopSource(): Promise<void> {
+    const { source } = this;
+    this.source = null;
+    this.subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
+    this.sensorState.sourceStatus.setState('stopped');
+    try {
+      await source?.stopListening();
+    } catch (error) {
+      this.context.adapters.logError('stop sensor source', error);
+    }
+  }
 }

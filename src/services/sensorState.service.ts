@@ -1,22 +1,92 @@
-import { type ReadableState, WritableState } from '@/domain/state';
+import {
+  getSensorStatus,
+  type SensorStatus,
+  type SourceSelection,
+  type SourceStatus,
+} from '@/domain/sensor';
+import { type ReadableState, type Unsubscribe, WritableState } from '@/domain/state';
+import { BestEffortDocument } from '@/storage/bestEffortDocument';
+import {
+  SENSOR_PROGRESS_DOCUMENT,
+  SENSOR_SELECTION_DOCUMENT,
+  type SensorProgress,
+} from '@/storage/sensorDocuments';
+import type { StoredDocument } from '@/storage/storedDocument';
 
 import type { ServiceContext, ServiceLifecycle } from './serviceContext';
 
 export interface SensorState {
-  status: 'disconnected' | 'connected' | 'stale';
+  /** `stale` includes a selected source that has not sent a reading yet. */
+  status: SensorStatus;
   lastReadingMs: number | null;
   lastSyncMs: number | null;
 }
 
+/** The selected source and its progress. The status is derived from them, so it survives restarts. */
 export class SensorStateService implements ServiceLifecycle {
   readonly state: ReadableState<SensorState>;
+  readonly selection: ReadableState<SourceSelection | null>;
+  readonly progress: ReadableState<SensorProgress>;
+  readonly sourceStatus: WritableState<SourceStatus>;
+  private readonly writableState: WritableState<SensorState>;
+  private readonly selectionDocument: StoredDocument<SourceSelection | null>;
+  private readonly progressDocument: BestEffortDocument<SensorProgress>;
+  private subscriptions: Unsubscribe[] = [];
 
-  constructor(context: ServiceContext) {
-    this.state = new WritableState<SensorState>(
-      { status: 'disconnected', lastReadingMs: null, lastSyncMs: null },
-      context.adapters.logError,
+  constructor(private readonly context: ServiceContext) {
+    const { adapters, repository } = context;
+    this.selectionDocument = repository.openDocument(SENSOR_SELECTION_DOCUMENT);
+    this.progressDocument = new BestEffortDocument(repository, SENSOR_PROGRESS_DOCUMENT);
+    this.writableState = new WritableState(this.deriveState(), adapters.logError);
+    this.sourceStatus = new WritableState<SourceStatus>('stopped', adapters.logError);
+    this.state = this.writableState;
+    this.selection = this.selectionDocument;
+    this.progress = this.progressDocument;
+  }
+
+  start(): void {
+    this.subscriptions = [this.context.time.tickMs, this.selection, this.progress].map((source) =>
+      source.subscribe(() => this.publishState()),
     );
   }
 
-  async refresh(): Promise<void> {}
+  async refresh(): Promise<void> {
+    this.publishState();
+  }
+
+  async reset(): Promise<void> {
+    this.progressDocument.resetState();
+  }
+
+  stop(): void {
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  /** Throws, and changes nothing, when the write fails. */
+  selectSource(selection: SourceSelection | null): void {
+    this.selectionDocument.write(selection);
+    this.progressDocument.resetState();
+  }
+
+  updateProgress(changes: Partial<SensorProgress>): void {
+    this.progressDocument.setState({ ...this.progress.getState(), ...changes });
+  }
+
+  private deriveState(): SensorState {
+    const { latestReading, lastSyncMs } = this.progressDocument.getState();
+    const lastReadingMs = latestReading?.timeMs ?? null;
+    const nowMs = this.context.adapters.clock.getTimeMs();
+    const status = getSensorStatus(this.selectionDocument.getState(), lastReadingMs, nowMs);
+    return { status, lastReadingMs, lastSyncMs };
+  }
+
+  private publishState(): void {
+    const previous = this.state.getState();
+    const next = this.deriveState();
+    const isChanged =
+      next.status !== previous.status ||
+      next.lastReadingMs !== previous.lastReadingMs ||
+      next.lastSyncMs !== previous.lastSyncMs;
+    if (isChanged) this.writableState.setState(next);
+  }
 }

@@ -2,6 +2,7 @@ import { type Unsubscribe, WritableState } from '@/domain/state';
 import type { CancelTimer, Clock } from '@/platform/clock/clock';
 import type {
   LocalNotification,
+  NotificationChannel,
   NotificationPermission,
   NotificationResponse,
   Notifications,
@@ -14,6 +15,7 @@ export class FakeNotifications implements Notifications {
   permission: NotificationPermission = 'granted';
   /** What the user answers when `permission` is undetermined. */
   promptResult: NotificationPermission = 'granted';
+  blockedChannels: NotificationChannel[] = [];
   /** Every notification that reached the user, oldest first. */
   readonly delivered: TimedNotification[] = [];
   readonly scheduled = new Map<string, TimedNotification & { cancelTimer: CancelTimer }>();
@@ -36,10 +38,17 @@ export class FakeNotifications implements Notifications {
     this.settingsOpenCount++;
   }
 
-  async displayNotification(notification: LocalNotification) {
-    if (this.permission !== 'granted') return;
+  async listBlockedChannels() {
+    return this.blockedChannels;
+  }
+
+  async displayNotification(notification: LocalNotification): Promise<'delivered' | 'blocked'> {
+    if (this.permission !== 'granted' || this.blockedChannels.includes(notification.channel)) {
+      return 'blocked';
+    }
     this.delivered.push({ ...notification, timeMs: this.clock.getTimeMs() });
     this.notifyChange();
+    return 'delivered';
   }
 
   async scheduleNotification(notification: LocalNotification, timeMs: number) {

@@ -12,6 +12,8 @@ export interface LocalNotification {
   title: string;
   body: string;
   data: Record<string, string>;
+  /** Adds a Snooze action. Has no effect on the `reminder` channel. */
+  isSnoozable?: boolean;
 }
 
 export interface NotificationResponse {
@@ -24,7 +26,9 @@ export interface Notifications {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   openSystemSettings(): Promise<void>;
-  displayNotification(notification: LocalNotification): Promise<void>;
+  /** The channels that the user turned off one by one, which only Android allows. */
+  listBlockedChannels(): Promise<NotificationChannel[]>;
+  displayNotification(notification: LocalNotification): Promise<'delivered' | 'blocked'>;
   /** The system delivers it at `timeMs`, even if the app has been terminated. */
   scheduleNotification(notification: LocalNotification, timeMs: number): Promise<void>;
   /** Removes the displayed and the scheduled notification with `id`. */
