@@ -86,3 +86,16 @@ export function isBackfillTime(
 ): boolean {
   return latest !== null && latest.receivedMs <= nowMs && timeMs < latest.timeMs;
 }
+
+/**
+ * How late the `latest` reading of a health-store source arrived, when that was too late to alert.
+ * Null for a timely source. The other sources deliver late only after a gap.
+ */
+export function getSourceDelayMs(
+  selection: SourceSelection | null,
+  latest: ReceivedReading | null,
+): number | null {
+  const isDelayed =
+    selection?.kind === 'health' && latest && isStaleTime(latest.timeMs, latest.receivedMs);
+  return isDelayed ? latest.receivedMs - latest.timeMs : null;
+}

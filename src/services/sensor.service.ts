@@ -2,11 +2,13 @@ import type { SensorReading } from '@/domain/readings';
 import type { BluetoothSelection, SourceSelection } from '@/domain/sensor';
 import type { ReadableState, Unsubscribe } from '@/domain/state';
 import { DAY_MS } from '@/domain/time';
+import type { HealthResult, HealthSourceApp } from '@/platform/health/healthStore';
 import type { SensorSource } from '@/platform/sensor/sensorSource';
 import type { ScanResult } from '@/platform/sensor/sensorSources';
 
 import type { AlertService } from './alert.service';
 import type { LiveStatusService } from './liveStatus.service';
+import { HEALTH_HISTORY_MS, HealthSensorSource } from './sensor/healthSensorSource';
 import { ReadingIngestor } from './sensor/readingIngestor';
 import type { SensorStateService } from './sensorState.service';
 import type { ServiceContext, ServiceLifecycle } from './serviceContext';
@@ -75,13 +77,23 @@ export class SensorService implements ServiceLifecycle {
     return this.context.adapters.sensorSources.scanForSensors(onFound, signal);
   }
 
-  openAppSettings(): Promise<void> {
-    return this.context.adapters.sensorSources.openAppSettings();
+  /** Asks for access to blood glucose, then lists the apps that wrote some recently. */
+  async listHealthApps(): Promise<HealthResult<HealthSourceApp[]>> {
+    const { clock, healthStore } = this.context.adapters;
+    const access = await healthStore.requestReadAccess(['glucose']);
+    if (access.status !== 'ok') return access;
+    return healthStore.listGlucoseSources(clock.getTimeMs() - HEALTH_HISTORY_MS);
+  }
+
+  /** Opens the system screen with the permission that a source of `kind` needs. */
+  async openPermissionSettings(kind: SourceSelection['kind']): Promise<void> {
+    const { healthStore, sensorSources } = this.context.adapters;
+    await (kind === 'health' ? healthStore.openSystemSettings() : sensorSources.openAppSettings());
   }
 
   private createSource(selection: SourceSelection): SensorSource {
     const getResumeTimeMs = () => this.getResumeTimeMs();
-    if (selection.kind === 'health') throw new Error('Unsupported source kind health');
+    if (selection.kind === 'health') return new HealthSensorSource(this.context, selection);
     return this.context.adapters.sensorSources.createSource(selection, getResumeTimeMs);
   }
 

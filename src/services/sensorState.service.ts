@@ -7,6 +7,7 @@ import {
 import { type ReadableState, type Unsubscribe, WritableState } from '@/domain/state';
 import { BestEffortDocument } from '@/storage/bestEffortDocument';
 import {
+  HEALTH_GLUCOSE_CURSOR_DOCUMENT,
   SENSOR_PROGRESS_DOCUMENT,
   SENSOR_SELECTION_DOCUMENT,
   type SensorProgress,
@@ -62,8 +63,9 @@ export class SensorStateService implements ServiceLifecycle {
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
   }
 
-  /** Throws, and changes nothing, when the write fails. */
+  /** Resets the progress. Throws, and keeps the selection, when a write fails. */
   selectSource(selection: SourceSelection | null): void {
+    this.context.repository.openDocument(HEALTH_GLUCOSE_CURSOR_DOCUMENT).write(null);
     this.selectionDocument.write(selection);
     this.progressDocument.resetState();
   }

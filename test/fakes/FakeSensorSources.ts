@@ -28,6 +28,8 @@ export class FakeSensorSources implements SensorSources {
   /** `pending` keeps the scan running until it is aborted. */
   scanResult: ScanResult | 'pending' = 'finished';
   settingsOpenCount = 0;
+  /** The simulator's periodic readings pause until this time. */
+  signalLossEndMs = 0;
   /** The callback that the service passed to `createSource`. */
   getResumeTimeMs: GetResumeTime | null = null;
 
