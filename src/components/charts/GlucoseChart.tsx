@@ -26,13 +26,14 @@ interface GlucoseChartProps {
   isLive?: boolean;
 }
 
-/** Glucose over time, with the target band and a row each for carbohydrates and insulin. */
+/** Glucose over time, with the target band and rows for carbohydrates, boluses and basal. */
 export function GlucoseChart({ timeline, target, formatter, isLive = false }: GlucoseChartProps) {
-  const { range, timeZone, readings, fingerPricks, carbs, doses } = timeline;
+  const { range, timeZone, readings, fingerPricks, carbs, boluses, basals } = timeline;
   const points = useMemo(() => [...readings, ...fingerPricks], [readings, fingerPricks]);
   const markerRows = [
-    { unit: 'g', tone: 'carbs' as const, events: carbs },
-    { unit: 'u', tone: 'insulin' as const, events: doses },
+    { label: 'g', tone: 'carbs' as const, events: carbs },
+    { label: 'u', tone: 'insulin' as const, events: boluses },
+    { label: 'basal', tone: 'insulin' as const, events: basals },
   ].filter((row) => row.events.length > 0);
   const timeAxisTop = PLOT_HEIGHT + markerRows.length * MARKER_ROW_HEIGHT + 4;
 
@@ -65,7 +66,7 @@ export function GlucoseChart({ timeline, target, formatter, isLive = false }: Gl
         ))}
         {markerRows.map((row) => (
           <GlucoseChartMarkers
-            key={row.unit}
+            key={row.label}
             {...row}
             {...{ scales, plotWidth, width, formatter }}
           />

@@ -14,7 +14,7 @@ const MARKER_WIDTH = 36;
 
 interface GlucoseChartMarkersProps {
   events: readonly TimedAmount[];
-  unit: string;
+  label: string;
   tone: 'carbs' | 'insulin';
   scales: GlucoseScales;
   plotWidth: number;
@@ -24,10 +24,10 @@ interface GlucoseChartMarkersProps {
 
 /** One row of amounts under the plot. */
 export function GlucoseChartMarkers(props: GlucoseChartMarkersProps) {
-  const { events, unit, tone, scales, plotWidth, width, formatter } = props;
+  const { events, label, tone, scales, plotWidth, width, formatter } = props;
   const markers = mergeMarkers(
     events.map(({ timeMs, amount }) => ({
-      x: Math.min(Math.max(scales.getX(timeMs), MARKER_WIDTH / 2), plotWidth),
+      x: Math.min(Math.max(scales.getX(timeMs), MARKER_WIDTH / 2), plotWidth - MARKER_WIDTH / 3),
       amount,
     })),
     MARKER_WIDTH,
@@ -47,7 +47,7 @@ export function GlucoseChartMarkers(props: GlucoseChartMarkersProps) {
           </View>
         </View>
       ))}
-      <AxisLabel text={unit} x={width} y={MARKER_ROW_HEIGHT / 2} anchor="end" />
+      <AxisLabel text={label} x={width} y={MARKER_ROW_HEIGHT / 2} anchor="end" />
     </View>
   );
 }

@@ -16,7 +16,13 @@ export interface GlucoseTimeline {
   readings: readonly SensorReading[];
   fingerPricks: readonly EntryOf<'glucose'>[];
   carbs: readonly TimedAmount[];
-  doses: readonly TimedAmount[];
+  /** Includes corrections. Kept apart from `basals`, so that merged markers never add the two. */
+  boluses: readonly TimedAmount[];
+  basals: readonly TimedAmount[];
+}
+
+function getDoseAmount({ timeMs, units }: EntryOf<'insulin'>): TimedAmount {
+  return { timeMs, amount: units };
 }
 
 export function createTimeline(
@@ -26,6 +32,7 @@ export function createTimeline(
   entries: readonly Entry[],
 ): GlucoseTimeline {
   const lastTimeMs = Math.max(readings.at(-1)?.timeMs ?? 0, entries.at(-1)?.timeMs ?? 0);
+  const doses = filterEntries(entries, 'insulin');
   const firstTimeMs = Math.min(readings[0]?.timeMs ?? Infinity, entries[0]?.timeMs ?? Infinity);
   return {
     range: {
@@ -36,25 +43,19 @@ export function createTimeline(
     readings,
     fingerPricks: filterEntries(entries, 'glucose'),
     carbs: filterEntries(entries, 'meal').map(({ timeMs, carbsG }) => ({ timeMs, amount: carbsG })),
-    doses: filterEntries(entries, 'insulin').map(({ timeMs, units }) => ({
-      timeMs,
-      amount: units,
-    })),
+    boluses: doses.filter(({ kind }) => kind !== 'basal').map(getDoseAmount),
+    basals: doses.filter(({ kind }) => kind === 'basal').map(getDoseAmount),
   };
 }
 
-export function isTimelineEmpty({
-  readings,
-  fingerPricks,
-  carbs,
-  doses,
-}: GlucoseTimeline): boolean {
-  return readings.length + fingerPricks.length + carbs.length + doses.length === 0;
+export function isTimelineEmpty(timeline: GlucoseTimeline): boolean {
+  const { readings, fingerPricks, carbs, boluses, basals } = timeline;
+  return [readings, fingerPricks, carbs, boluses, basals].every((list) => list.length === 0);
 }
 
 /** The chart's text for screen readers. */
 export function describeTimeline(timeline: GlucoseTimeline, formatter: Formatter): string {
-  const { range, readings, fingerPricks, carbs, doses } = timeline;
+  const { range, readings, fingerPricks, carbs, boluses, basals } = timeline;
   const sentences = [`Glucose chart, ${formatDuration(range.endMs - range.startMs)}`];
   if (readings.length > 0) {
     const valuesMmol = readings.map((reading) => getEffectiveMmol(reading.glucose));
@@ -70,6 +71,7 @@ export function describeTimeline(timeline: GlucoseTimeline, formatter: Formatter
     sentences.push(`Finger pricks: ${values.join(', ')}`);
   }
   if (readings.length + fingerPricks.length === 0) sentences.push('No readings');
-  sentences.push(`${formatCount(carbs.length, 'meal')} and ${formatCount(doses.length, 'dose')}`);
+  const doseCount = boluses.length + basals.length;
+  sentences.push(`${formatCount(carbs.length, 'meal')} and ${formatCount(doseCount, 'dose')}`);
   return `${sentences.join('. ')}.`;
 }
