@@ -58,6 +58,7 @@ export class FakeHealthStore implements HealthStore {
   private readonly changes: SampleChange[] = [];
   private readonly sourceApps = new Map<string, HealthSourceApp>();
   private readonly glucoseListeners = new Set<() => void | Promise<void>>();
+  private readonly policyListeners = new Set<() => void>();
 
   constructor(readonly clock: Clock) {}
 
@@ -89,6 +90,10 @@ export class FakeHealthStore implements HealthStore {
 
   async emitGlucoseChange(): Promise<void> {
     await Promise.all([...this.glucoseListeners].map((listener) => listener()));
+  }
+
+  emitPolicyRequest(): void {
+    for (const listener of this.policyListeners) listener();
   }
 
   async isAvailable() {
@@ -152,7 +157,7 @@ export class FakeHealthStore implements HealthStore {
     });
   }
 
-  async deleteSample(metric: WriteMetric, entryId: string) {
+  async deleteSample({ metric, entryId }: OutgoingSample) {
     return this.respondToWrite(metric, () => this.writtenSamples.delete(entryId));
   }
 
@@ -163,6 +168,11 @@ export class FakeHealthStore implements HealthStore {
   subscribeToGlucoseChanges(listener: () => void | Promise<void>): Unsubscribe {
     this.glucoseListeners.add(listener);
     return () => void this.glucoseListeners.delete(listener);
+  }
+
+  subscribeToPolicyRequests(listener: () => void): Unsubscribe {
+    this.policyListeners.add(listener);
+    return () => void this.policyListeners.delete(listener);
   }
 
   private isReadDenied(metric: ReadMetric): boolean {

@@ -62,8 +62,8 @@ export interface HealthStore {
     query: SampleQuery,
   ): Promise<HealthResult<SamplePage<Metric>>>;
   writeSample(sample: OutgoingSample): Promise<HealthResult>;
-  /** Succeeds when the store has no sample for `entryId`. */
-  deleteSample(metric: WriteMetric, entryId: string): Promise<HealthResult>;
+  /** Also succeeds when the store has no sample for `sample.entryId`. */
+  deleteSample(sample: OutgoingSample): Promise<HealthResult>;
   /** The other apps that wrote glucose from `sinceMs` on. */
   listGlucoseSources(sinceMs: number): Promise<HealthResult<HealthSourceApp[]>>;
   /**
@@ -71,4 +71,9 @@ export interface HealthStore {
    * after access was requested. Health Connect has no observer and never calls `listener`.
    */
   subscribeToGlucoseChanges(listener: () => void | Promise<void>): Unsubscribe;
+  /** Calls `listener` when Health Connect opens the app to show its privacy policy. */
+  subscribeToPolicyRequests(listener: () => void): Unsubscribe;
 }
+
+/** The prefix of the sync identifier or client record id of every sample that this app writes. */
+export const OWN_SAMPLE_PREFIX = 'evenday:';
