@@ -1,5 +1,5 @@
 import interFontUrl from '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2';
-import { Platform, TextInput } from 'react-native';
+import { BackHandler, Platform, TextInput } from 'react-native';
 import { emulateFontScale } from './emulateFontScale';
 
 const BROWSER_STYLES = `
@@ -27,6 +27,11 @@ function defineCurrentlyFocusedInput(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 }
 
+/** react-native-web logs an error for each listener, although iOS has no back button either. */
+function silenceBackHandler(): void {
+  BackHandler.addEventListener = () => ({ remove: () => undefined });
+}
+
 /**
  * A browser scrolls even clipped containers to reveal a focused input, which displaces a sheet that
  * is still sliding in.
@@ -51,6 +56,7 @@ export function installBrowserSupport(): void {
   if (Platform.OS !== 'web') return;
   installStyles();
   defineCurrentlyFocusedInput();
+  silenceBackHandler();
   preventClippedContainerScrolling();
   const fontScale = Number(new URLSearchParams(window.location.search).get('fontScale'));
   if (fontScale > 0) emulateFontScale(fontScale);

@@ -1,3 +1,4 @@
+export { attemptWrite } from './attemptWrite';
 export { Badge } from './Badge';
 export { Button, IconButton, PillButton } from './Button';
 export { Card, ChartCard, Divider } from './Card';
@@ -32,5 +33,4 @@ export { TextField } from './TextField';
 export { TONE_CLASSES, useIsLargeText, useThemeColors, type ColorName, type Tone } from './theme';
 export { useBackButton } from './useBackButton';
 export { useDiscardGuard } from './useDiscardGuard';
-export { useGuardedWrite } from './useGuardedWrite';
 export { ValueText } from './ValueText';

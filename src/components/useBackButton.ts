@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler } from 'react-native';
 
 /** Handles Android's back button while `isEnabled`. The handler enabled last takes precedence. */
 export function useBackButton(onBack: () => void, isEnabled = true): void {
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') return;
+    if (!isEnabled) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBack();
       return true;

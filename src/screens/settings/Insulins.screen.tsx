@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import {
+  attemptWrite,
   Button,
   requestConfirmation,
   Screen,
   showToast,
   TextField,
-  useGuardedWrite,
 } from '@/components';
 import type { Insulin } from '@/domain/catalog';
 import { includesInsulinName, MAX_INSULIN_NAME_LENGTH } from '@/domain/insulins';
@@ -24,7 +24,6 @@ import { ManualInsulinSheet } from './ManualInsulin.sheet';
 export function InsulinsScreen() {
   const catalog = useServices().insulins;
   const insulins = useServiceState(catalog.items);
-  const runWrite = useGuardedWrite();
   const [searchText, setSearchText] = useState('');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const query = searchText.trim();
@@ -32,7 +31,7 @@ export function InsulinsScreen() {
   function addInsulin(insulin: InsulinName) {
     // A second press can arrive before the render that follows the first.
     if (includesInsulinName(catalog.items.getState(), insulin.name)) return;
-    if (!runWrite('add insulin', () => catalog.saveItem(insulin))) return;
+    if (!attemptWrite(() => catalog.saveItem(insulin))) return;
     Keyboard.dismiss();
     setSearchText('');
     setIsSheetOpen(false);
@@ -46,7 +45,7 @@ export function InsulinsScreen() {
       confirmLabel: 'Remove',
       isDestructive: true,
     });
-    if (isConfirmed) runWrite('remove insulin', () => catalog.removeItem(id));
+    if (isConfirmed) attemptWrite(() => catalog.removeItem(id));
   }
 
   return (

@@ -2,7 +2,7 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Plus from 'lucide-react-native/icons/plus';
 import Syringe from 'lucide-react-native/icons/syringe';
 
-import { SettingsGroup, SettingsRow, useGuardedWrite } from '@/components';
+import { attemptWrite, SettingsGroup, SettingsRow } from '@/components';
 import { OnboardingImportButton } from '@/screens/data/OnboardingImportButton';
 import { useServices } from '@/stores/ServicesContext';
 
@@ -11,14 +11,13 @@ import type { SettingsStepProps } from './SettingsSteps';
 
 export function FinishStep({ settings, ...stepProps }: SettingsStepProps) {
   const { profile } = useServices();
-  const runWrite = useGuardedWrite();
   return (
     <StepLayout
       {...stepProps}
       title="You’re ready"
       description="You can change all of your answers later in Settings."
       nextButton={{ label: 'Open my diary' }}
-      onNext={() => runWrite('create profile', () => profile.createProfile(settings))}
+      onNext={() => attemptWrite(() => profile.createProfile(settings))}
     >
       <SettingsGroup title="Where to begin">
         <SettingsRow

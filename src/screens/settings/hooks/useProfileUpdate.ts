@@ -1,10 +1,9 @@
-import { useGuardedWrite } from '@/components';
+import { attemptWrite } from '@/components';
 import type { ProfileSettings } from '@/domain/profile';
 import { useServices } from '@/stores/ServicesContext';
 
 /** Returns a function that stores profile changes and returns whether the write succeeded. */
 export function useProfileUpdate(): (changes: Partial<ProfileSettings>) => boolean {
   const { profile } = useServices();
-  const runWrite = useGuardedWrite();
-  return (changes) => runWrite('update profile', () => profile.updateProfile(changes));
+  return (changes) => attemptWrite(() => profile.updateProfile(changes));
 }
