@@ -32,7 +32,12 @@ export function findLinkedEntries(meal: Entry, entries: readonly Entry[]): Linke
   return { bolus: listLinkedBoluses(meal, entries)[0], fingerPrick };
 }
 
-function resolveEntryTime(timeMs: number, timeZone: TimeZone, storedEntry?: Entry): ZonedTime {
+/** An unchanged time keeps its UTC offset; a new one takes that of `timeZone`. */
+export function resolveEntryTime(
+  timeMs: number,
+  timeZone: TimeZone,
+  storedEntry?: Entry,
+): ZonedTime {
   return timeMs === storedEntry?.timeMs
     ? { timeMs, offsetMinutes: storedEntry.offsetMinutes }
     : createZonedTime(timeMs, timeZone);

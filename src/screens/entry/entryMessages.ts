@@ -1,0 +1,38 @@
+import type { Entry } from '@/domain/entries';
+import { describeEntry, DOSE_KIND_LABELS } from '@/domain/entryTypes';
+import { formatDuration, type Formatter } from '@/domain/formatter';
+import type { DoseWarning } from '@/domain/logging/doseWarnings';
+
+/** "Rice bowl, 60 g". */
+export function summarizeEntry(entry: Entry, formatter: Formatter): string {
+  const { title, value, unit } = describeEntry(entry, formatter);
+  return value ? `${title}, ${value} ${unit}`.trim() : title;
+}
+
+export function formatUnits(units: number, formatter: Formatter): string {
+  return `${formatter.formatNumber(units, 3)} u`;
+}
+
+export function describeDoseWarning(warning: DoseWarning, formatter: Formatter) {
+  const { dose } = warning;
+  const unitsText = formatUnits(dose.units, formatter);
+  const buttons = { confirmLabel: `Save ${unitsText}`, cancelLabel: 'Go back' };
+  if (warning.kind === 'largeDose') {
+    const kindText = DOSE_KIND_LABELS[dose.kind].toLowerCase();
+    const usualText = formatUnits(warning.usualUnits, formatter);
+    return {
+      ...buttons,
+      title: `Is ${unitsText} right?`,
+      message: `That is several times the ${kindText} you usually log, which is about ${usualText}.`,
+    };
+  }
+  const { otherDose } = warning;
+  const gapText = formatDuration(Math.abs(dose.timeMs - otherDose.timeMs));
+  const order = otherDose.timeMs <= dose.timeMs ? 'before' : 'after';
+  const otherText = `${summarizeEntry(otherDose, formatter)} at ${formatter.formatTime(otherDose)}`;
+  return {
+    ...buttons,
+    title: 'Log a second basal dose?',
+    message: `Your diary already has ${otherText}, ${gapText} ${order} this one.`,
+  };
+}

@@ -1,0 +1,56 @@
+import { type Control, useController, useFormState, useWatch } from 'react-hook-form';
+
+import { DateTimeField, FieldMessage } from '@/components';
+import type { Entry } from '@/domain/entries';
+import { resolveEntryTime } from '@/domain/logging/entryEdit';
+import type { EntryFormValues, EntrySubmission } from '@/domain/logging/formValues';
+import { FUTURE_TOLERANCE_MS, getLocalDayIndex, MINUTE_MS } from '@/domain/time';
+import { useServices } from '@/stores/ServicesContext';
+import { useFormatter } from '@/stores/useFormatter';
+import { useNowMs, useTodayIndex } from '@/stores/useNow';
+
+interface TimeFieldProps {
+  control: Control<EntryFormValues, unknown, EntrySubmission>;
+  storedEntry?: Entry;
+}
+
+function isSameMinute(firstMs: number, secondMs: number): boolean {
+  return Math.floor(firstMs / MINUTE_MS) === Math.floor(secondMs / MINUTE_MS);
+}
+
+export function TimeField({ control, storedEntry }: TimeFieldProps) {
+  const { clock } = useServices().adapters;
+  const formatter = useFormatter();
+  const nowMs = useNowMs();
+  const todayIndex = useTodayIndex();
+  const { field } = useController({ control, name: 'timeMs' });
+  const isDateOnly = useWatch({ control, name: 'type' }) === 'labA1c';
+
+  const time = resolveEntryTime(field.value ?? nowMs, clock, storedEntry);
+  const dateText = formatter.formatRelativeDate(getLocalDayIndex(time), todayIndex);
+  const dateTimeText = `${field.value === null ? 'Now' : dateText}, ${formatter.formatTime(time)}`;
+
+  // The picker drops seconds, so confirming it unchanged must not count as a new time.
+  function changeTime(timeMs: number) {
+    const isStoredTime = storedEntry && isSameMinute(timeMs, storedEntry.timeMs);
+    field.onChange(isStoredTime ? storedEntry.timeMs : timeMs);
+  }
+
+  return (
+    <DateTimeField
+      variant="pill"
+      label={isDateOnly ? 'Date' : 'Time'}
+      mode={isDateOnly ? 'date' : 'datetime'}
+      displayText={isDateOnly ? dateText : dateTimeText}
+      valueMs={time.timeMs}
+      maximumMs={nowMs + FUTURE_TOLERANCE_MS}
+      onChange={changeTime}
+    />
+  );
+}
+
+/** The error of `TimeField`, for which the sheet's title row has no room. */
+export function TimeError() {
+  const { errors } = useFormState<EntryFormValues>({ name: 'timeMs' });
+  return <FieldMessage error={errors.timeMs?.message} />;
+}
