@@ -2,6 +2,7 @@ import type { Entry } from '@/domain/entries';
 import { describeEntry, DOSE_KIND_LABELS } from '@/domain/entryTypes';
 import { formatDuration, type Formatter } from '@/domain/formatter';
 import type { DoseWarning } from '@/domain/logging/doseWarnings';
+import type { LowTreatment } from '@/domain/logging/lowTreatment';
 
 /** "Rice bowl, 60 g". */
 export function summarizeEntry(entry: Entry, formatter: Formatter): string {
@@ -35,4 +36,9 @@ export function describeDoseWarning(warning: DoseWarning, formatter: Formatter) 
     title: 'Log a second basal dose?',
     message: `Your diary already has ${otherText}, ${gapText} ${order} this one.`,
   };
+}
+
+/** "Juice, 15 g". */
+export function summarizeTreatment({ name, carbsG }: LowTreatment, formatter: Formatter): string {
+  return `${name}, ${formatter.formatNumber(carbsG, 1)} g`;
 }

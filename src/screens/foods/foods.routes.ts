@@ -1,5 +1,17 @@
 import type { RouteTable } from '@/navigation/routeTable';
+import { LowTreatmentScreen } from '@/screens/entry/LowTreatment.screen';
 
-export type FoodsRouteParams = Record<never, undefined>;
+import { FoodFormScreen } from './FoodForm.screen';
+import { FoodsScreen } from './Foods.screen';
 
-export const foodsRoutes: RouteTable<FoodsRouteParams> = {};
+export type FoodsRouteParams = {
+  Foods: undefined;
+  FoodForm: { foodId?: string };
+  LowTreatment: undefined;
+};
+
+export const foodsRoutes: RouteTable<FoodsRouteParams> = {
+  Foods: FoodsScreen,
+  FoodForm: FoodFormScreen,
+  LowTreatment: LowTreatmentScreen,
+};

@@ -1,5 +1,14 @@
 import type { RouteTable } from '@/navigation/routeTable';
 
-export type MedicationsRouteParams = Record<never, undefined>;
+import { MedicationFormScreen } from './MedicationForm.screen';
+import { MedicationsScreen } from './Medications.screen';
 
-export const medicationsRoutes: RouteTable<MedicationsRouteParams> = {};
+export type MedicationsRouteParams = {
+  Medications: undefined;
+  MedicationForm: { medicationId?: string };
+};
+
+export const medicationsRoutes: RouteTable<MedicationsRouteParams> = {
+  Medications: MedicationsScreen,
+  MedicationForm: MedicationFormScreen,
+};
