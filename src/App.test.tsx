@@ -72,14 +72,32 @@ it('warns that alerts are stopped when the diary fails to open', async () => {
   expect(screen.getByText(/cannot send glucose alerts/)).toBeOnTheScreen();
 });
 
-it('returns to Today after a render error', async () => {
-  const { services } = await renderApp();
-  // React reports every caught render error on the console.
-  jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  jest.spyOn(services.diary, 'listUnreadableRecordKeys').mockImplementation(() => {
+describe('render error', () => {
+  function throwInjectedError(): never {
     throw new Error('Injected');
+  }
+
+  // React reports every caught render error on the console.
+  beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => undefined));
+
+  it('keeps the other tabs usable when one tab fails', async () => {
+    const { services } = await renderApp();
+    jest.spyOn(services.diary, 'listUnreadableRecordKeys').mockImplementation(throwInjectedError);
+    await openTab('Settings');
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+    await openTab('Today');
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
   });
-  await openTab('Settings');
-  await pressButton('Back to Today');
-  expect(screen.getByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
+
+  it('returns to Today after a stack screen fails', async () => {
+    const { services } = await renderApp();
+    await openTab('Settings');
+    const getState = jest
+      .spyOn(services.insulins.items, 'getState')
+      .mockImplementation(throwInjectedError);
+    await pressButton(/^Insulins/);
+    getState.mockRestore();
+    await pressButton('Back to Today');
+    expect(screen.getByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
+  });
 });

@@ -43,7 +43,7 @@ function AppContent({ application }: AppProps) {
     <ServicesContext value={startup.services}>
       <StoredTheme />
       <AppLockGate>
-        <ErrorBoundary logError={application.adapters.logError}>
+        <ErrorBoundary logError={application.adapters.logError} retryLabel="Back to Today">
           <RootNavigator />
         </ErrorBoundary>
       </AppLockGate>

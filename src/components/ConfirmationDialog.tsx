@@ -14,12 +14,17 @@ export function ConfirmationDialog() {
   const { height } = useWindowDimensions();
   if (!confirmation) return null;
   const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive } = confirmation;
+  const { alternativeAction } = confirmation;
   return (
     <Dialog isOpen onOpenChange={() => resolveConfirmation(false)}>
       {/* A full-window overlay would appear above the app lock. */}
       <Dialog.Portal disableFullWindowOverlay>
         <Dialog.Overlay accessible={false} tabIndex={-1} />
-        <Dialog.Content isSwipeable={false} animation={CONTENT_ANIMATION} className="gap-5">
+        <Dialog.Content
+          isSwipeable={false}
+          animation={CONTENT_ANIMATION}
+          className="gap-5 border border-separator"
+        >
           <ScrollView
             alwaysBounceVertical={false}
             style={{ maxHeight: height * MAX_TEXT_HEIGHT_FRACTION }}
@@ -39,6 +44,16 @@ export function ConfirmationDialog() {
                 variant={isDestructive ? 'danger' : 'primary'}
                 onPress={() => resolveConfirmation(true)}
               />
+              {alternativeAction && (
+                <Button
+                  label={alternativeAction.label}
+                  variant="secondary"
+                  onPress={() => {
+                    resolveConfirmation(false);
+                    alternativeAction.onPress();
+                  }}
+                />
+              )}
               <Button
                 label={cancelLabel}
                 variant="secondary"

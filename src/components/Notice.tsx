@@ -31,11 +31,11 @@ export function Notice({ kind = 'info', title, message, icon, action }: NoticePr
   return (
     <View
       className={cn(
-        'gap-x-3 gap-y-1 rounded-2xl p-3.5',
+        'gap-x-3 gap-y-1 rounded-2xl bg-surface p-3.5',
         !useIsLargeText() && 'flex-row',
-        TONE_CLASSES[tone].tint,
       )}
     >
+      <View className={cn('absolute inset-0 rounded-2xl', TONE_CLASSES[tone].tint)} />
       <Icon icon={icon ?? defaultIcon} tone={tone} />
       <View className="shrink grow gap-0.5">
         {title ? (

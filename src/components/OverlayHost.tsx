@@ -28,7 +28,10 @@ export function OverlayHost({ children }: { children: ReactNode }) {
         <View collapsable={false} aria-hidden={isSheetOpen} className="flex-1">
           {children}
         </View>
-        <PortalHost name={SHEET_PORTAL_HOST} />
+        {/* A modal view hides its siblings from VoiceOver; this wrapper keeps the toast reachable. */}
+        <View collapsable={false} pointerEvents="box-none" className="absolute inset-0">
+          <PortalHost name={SHEET_PORTAL_HOST} />
+        </View>
         <Toast />
       </View>
       <ConfirmationDialog />

@@ -45,13 +45,13 @@ export function SegmentedControl<Value extends string | number>({
             key={option.value}
             value={String(option.value)}
             aria-label={option.accessibilityLabel ?? option.label}
-            className={cn('min-h-11 items-stretch p-1', isLargeText ? 'grow basis-1/2' : 'grow')}
+            className={cn('min-h-11 items-stretch p-1', isLargeText ? 'grow basis-1/2' : 'flex-1')}
           >
             <View
               className={cn(
                 'flex-1 items-center justify-center rounded-[20px] border border-transparent px-1',
                 option.value === value && 'bg-segment',
-                option.value === value && !isOnSurface && 'border-border',
+                option.value === value && !isOnSurface && 'border-muted/50',
               )}
             >
               <Text

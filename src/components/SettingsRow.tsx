@@ -23,7 +23,7 @@ interface PressableRowProps extends RowContentProps {
   isDisabled?: boolean;
 }
 
-const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 px-4 py-2.5';
+const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 px-4 py-3';
 const PRESSABLE_ROW_CLASSES = `${ROW_CLASSES} active:bg-foreground/5`;
 
 function describeRow({ title, description }: RowContentProps): string {

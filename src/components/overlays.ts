@@ -7,6 +7,8 @@ export interface ConfirmationOptions {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** A third choice. The confirmation resolves to false, and `onPress` is called. */
+  alternativeAction?: { label: string; onPress: () => void };
 }
 
 export interface ToastOptions {

@@ -49,9 +49,11 @@ defineScreenshot('settings-insulins-search', { scenario: 'type1' }, (page) =>
 
 defineScreenshot('settings-insulins-search-failed', { scenario: 'empty' }, async (page) => {
   await page.evaluate(() => {
-    window.evenday.fakes.insulinNames.searchInsulins = () => Promise.reject(new Error('Injected'));
+    window.evenday.services.adapters.insulinNames.searchInsulins = () =>
+      Promise.reject(new Error('Injected'));
   });
   await searchInsulins(page, 'novo');
+  await page.getByText('Search unavailable offline').waitFor();
 });
 
 defineScreenshot(

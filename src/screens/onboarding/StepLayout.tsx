@@ -5,11 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   Button,
+  IconTile,
   ProgressBar,
   ScreenLayout,
   Text,
   useBackButton,
   useIsLargeText,
+  type IconComponent,
 } from '@/components';
 import { useAnnouncement } from '@/components/useAnnouncement';
 
@@ -22,6 +24,7 @@ export interface StepProps {
 }
 
 interface StepLayoutProps extends StepProps {
+  icon: IconComponent;
   title: string;
   description: string;
   /** Overrides the props of the Next button. */
@@ -32,7 +35,7 @@ interface StepLayoutProps extends StepProps {
 }
 
 export function StepLayout(props: StepLayoutProps) {
-  const { stepNumber, stepCount, onBack, onNext, title, description } = props;
+  const { stepNumber, stepCount, onBack, onNext, icon, title, description } = props;
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
   const progressLabel = `Step ${stepNumber} of ${stepCount}`;
@@ -70,6 +73,11 @@ export function StepLayout(props: StepLayoutProps) {
 
   return (
     <ScreenLayout header={header} footer={footer}>
+      {!isLargeText && (
+        <View className="px-1 pt-2">
+          <IconTile icon={icon} size="large" />
+        </View>
+      )}
       <View className="gap-1.5 px-1 pb-1">
         <Text variant="largeTitle" role="heading">
           {title}

@@ -9,6 +9,7 @@ import { RecoveryLayout } from './RecoveryLayout';
 
 interface ErrorBoundaryProps {
   logError: ErrorLogger;
+  retryLabel: string;
   children: ReactNode;
 }
 
@@ -35,7 +36,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
         message="This screen could not be shown. Everything you saved is still in your diary."
         areAlertsStopped={false}
       >
-        <Button label="Back to Today" onPress={() => this.setState({ hasError: false })} />
+        <Button label={this.props.retryLabel} onPress={() => this.setState({ hasError: false })} />
       </RecoveryLayout>
     );
   }

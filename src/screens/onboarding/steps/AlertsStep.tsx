@@ -1,3 +1,4 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Unplug from 'lucide-react-native/icons/unplug';
@@ -18,6 +19,7 @@ export function AlertsStep({ settings, ...stepProps }: SettingsStepProps) {
   return (
     <PermissionStep
       {...stepProps}
+      icon={BellRing}
       title="Glucose alerts"
       description="With a sensor connected, Evenday can notify you. Reminders use notifications too."
       requestLabel="Allow notifications"

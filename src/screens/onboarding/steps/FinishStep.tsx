@@ -1,4 +1,5 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import Syringe from 'lucide-react-native/icons/syringe';
 
@@ -14,6 +15,7 @@ export function FinishStep({ settings, ...stepProps }: SettingsStepProps) {
   return (
     <StepLayout
       {...stepProps}
+      icon={Check}
       title="You’re ready"
       description="You can change all of your answers later in Settings."
       nextButton={{ label: 'Open my diary' }}

@@ -1,5 +1,6 @@
 import Flame from 'lucide-react-native/icons/flame';
 import Footprints from 'lucide-react-native/icons/footprints';
+import Heart from 'lucide-react-native/icons/heart';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 
 import { SettingsGroup, SettingsRow } from '@/components';
@@ -21,6 +22,7 @@ export function HealthStep(stepProps: StepProps) {
   return (
     <PermissionStep
       {...stepProps}
+      icon={Heart}
       title={storeName}
       description={`Evenday can read from ${storeName} to show your activity next to your glucose.`}
       requestLabel="Allow access"

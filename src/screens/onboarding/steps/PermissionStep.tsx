@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button, Notice } from '@/components';
+import { Button, Notice, type IconComponent } from '@/components';
 import { useServices } from '@/stores/ServicesContext';
 
 import { StepLayout, type StepProps } from '../StepLayout';
 
 interface PermissionStepProps extends StepProps {
+  icon: IconComponent;
   title: string;
   description: string;
   requestLabel: string;

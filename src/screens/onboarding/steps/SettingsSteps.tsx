@@ -1,3 +1,7 @@
+import Ruler from 'lucide-react-native/icons/ruler';
+import Target from 'lucide-react-native/icons/target';
+import User from 'lucide-react-native/icons/user';
+
 import { confirmDiscard } from '@/components';
 import { Formatter } from '@/domain/formatter';
 import type { Thresholds } from '@/domain/thresholds';
@@ -18,6 +22,7 @@ export function ProfileStep({ settings, onChange, ...stepProps }: SettingsStepPr
   return (
     <StepLayout
       {...stepProps}
+      icon={User}
       title="About you"
       description="Keeping the diary for a child or someone else? Answer for them."
     >
@@ -30,6 +35,7 @@ export function UnitsStep({ settings, onChange, ...stepProps }: SettingsStepProp
   return (
     <StepLayout
       {...stepProps}
+      icon={Ruler}
       title="Your units"
       description="Choose the glucose unit that your meter or sensor shows."
     >
@@ -54,6 +60,7 @@ export function ThresholdsStep({ settings, onChange, ...stepProps }: SettingsSte
   return (
     <StepLayout
       {...stepProps}
+      icon={Target}
       title="Your thresholds"
       description="These are common starting values. Use the ones agreed with your care team."
       onNext={handleSubmit(keepThresholdsThen(stepProps.onNext))}

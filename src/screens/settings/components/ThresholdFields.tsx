@@ -45,7 +45,7 @@ export function ThresholdFields({ control, formatter }: ThresholdFieldsProps) {
         {...sharedProps}
         name="alertLowMmol"
         label="Low alert"
-        description="Below"
+        description="When below"
         icon={Bell}
         tone="low"
       />
@@ -53,7 +53,7 @@ export function ThresholdFields({ control, formatter }: ThresholdFieldsProps) {
         {...sharedProps}
         name="alertHighMmol"
         label="High alert"
-        description="Above"
+        description="When above"
         icon={Bell}
         tone="high"
       />
