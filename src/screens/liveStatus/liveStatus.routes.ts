@@ -1,5 +1,9 @@
 import type { RouteTable } from '@/navigation/routeTable';
 
-export type LiveStatusRouteParams = Record<never, undefined>;
+import { LiveStatusScreen } from './LiveStatus.screen';
 
-export const liveStatusRoutes: RouteTable<LiveStatusRouteParams> = {};
+export type LiveStatusRouteParams = { LiveStatus: undefined };
+
+export const liveStatusRoutes: RouteTable<LiveStatusRouteParams> = {
+  LiveStatus: LiveStatusScreen,
+};
