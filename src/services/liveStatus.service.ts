@@ -10,8 +10,8 @@ import {
 import { type Unsubscribe, WritableState } from '@/domain/state';
 import { FUTURE_TOLERANCE_MS, SECOND_MS } from '@/domain/time';
 
+import { CoalescingTask } from './coalescingTask';
 import { ActivityPublisher, type ActivityStatus } from './liveStatus/activityPublisher';
-import { CoalescingTask } from './liveStatus/coalescingTask';
 import { type WatchDeliveryStatus, WatchPublisher } from './liveStatus/watchPublisher';
 import type { SensorStateService } from './sensorState.service';
 import type { ServiceContext, ServiceLifecycle } from './serviceContext';

@@ -4,8 +4,8 @@ import { FUTURE_TOLERANCE_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import type { PlatformAdapters } from '@/platform/adapters';
 import { IOS_ACTIVITY_LIFETIME_MS } from '@/platform/liveActivity/liveActivity';
 import type { LocalNotification } from '@/platform/notifications/notifications';
+import { BestEffortDocument } from '@/storage/bestEffortDocument';
 import { ACTIVITY_START_DOCUMENT } from '@/storage/liveStatusDocuments';
-import type { StoredDocument } from '@/storage/storedDocument';
 
 import type { ServiceContext } from '../serviceContext';
 
@@ -33,18 +33,16 @@ export const RENEWAL_PROMPT: LocalNotification = {
  */
 export class ActivityPublisher {
   private readonly adapters: PlatformAdapters;
-  private readonly startDocument: StoredDocument<number | null>;
+  private readonly startMs: BestEffortDocument<number | null>;
   /** Only iOS limits an activity's lifetime and requires the foreground for a start. */
   private readonly isIos: boolean;
-  private startMs: number | null;
   /** `unknown` until the first call, because an earlier launch may have left an activity. */
   private published: SnapshotGlucose | 'ended' | 'unknown' = 'unknown';
 
   constructor({ adapters, repository }: ServiceContext) {
     this.adapters = adapters;
     this.isIos = adapters.operatingSystem === 'ios';
-    this.startDocument = repository.openDocument(ACTIVITY_START_DOCUMENT);
-    this.startMs = this.startDocument.getState();
+    this.startMs = new BestEffortDocument(repository, ACTIVITY_START_DOCUMENT);
   }
 
   async publishGlucose(glucose: SnapshotGlucose | null, isOn: boolean): Promise<ActivityStatus> {
@@ -68,8 +66,9 @@ export class ActivityPublisher {
   /** An unknown start time, or one in the future after a clock change, counts as too old. */
   private hasReachedAge(limitMs: number): boolean {
     if (!this.isIos) return false;
-    if (this.startMs === null) return true;
-    const ageMs = this.adapters.clock.getTimeMs() - this.startMs;
+    const startMs = this.startMs.getState();
+    if (startMs === null) return true;
+    const ageMs = this.adapters.clock.getTimeMs() - startMs;
     return ageMs >= limitMs || ageMs < -FUTURE_TOLERANCE_MS;
   }
 
@@ -78,7 +77,7 @@ export class ActivityPublisher {
     if ((await this.adapters.liveActivity.startActivity(glucose)) === 'blocked') return 'blocked';
     this.published = glucose;
     if (this.isIos) {
-      this.recordStart(startMs);
+      this.startMs.setState(startMs);
       this.scheduleRenewalPrompt(startMs);
     }
     return 'running';
@@ -114,15 +113,6 @@ export class ActivityPublisher {
     this.cancelRenewalPrompt();
   }
 
-  private recordStart(startMs: number): void {
-    this.startMs = startMs;
-    try {
-      this.startDocument.write(startMs);
-    } catch (error) {
-      this.adapters.logError('store live activity start', error);
-    }
-  }
-
   private scheduleRenewalPrompt(startMs: number): void {
     const { notifications, logError } = this.adapters;
     notifications
@@ -132,9 +122,9 @@ export class ActivityPublisher {
   }
 
   private cancelRenewalPrompt(): void {
-    if (!this.isIos || this.startMs === null) return;
+    if (this.startMs.getState() === null) return;
     const { notifications, logError } = this.adapters;
-    this.startMs = null;
+    this.startMs.resetState();
     notifications
       .cancelNotification(RENEWAL_PROMPT.id)
       .catch((error: unknown) => logError('cancel renewal prompt', error));
