@@ -200,7 +200,7 @@ export class AlertService implements ServiceLifecycle {
       notifications.getPermission(),
       notifications.listBlockedChannels(),
     ]);
-    const isChannelBlocked = blockedChannels.some((channel) => channel !== 'reminder');
+    const isChannelBlocked = ALERT_KINDS.some((kind) => blockedChannels.includes(kind));
     const permission = appPermission === 'granted' && isChannelBlocked ? 'denied' : appPermission;
     this.permission.setState(permission);
     return permission;

@@ -1,9 +1,10 @@
+import type { AlertKind } from '@/domain/alerts';
 import type { Unsubscribe } from '@/domain/state';
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
-/** Every channel except `reminder` is time-sensitive. */
-export type NotificationChannel = 'urgentLow' | 'low' | 'high' | 'noReadings' | 'reminder';
+/** `reminder` is an ordinary notification and `status` is silent; the rest are time-sensitive. */
+export type NotificationChannel = AlertKind | 'recheck' | 'reminder' | 'status';
 
 export interface LocalNotification {
   /** A notification replaces the displayed or scheduled one with the same id. */
@@ -12,7 +13,7 @@ export interface LocalNotification {
   title: string;
   body: string;
   data: Record<string, string>;
-  /** Adds a Snooze action. Has no effect on the `reminder` channel. */
+  /** Adds a Snooze action. Has an effect only on the channel of an `AlertKind`. */
   isSnoozable?: boolean;
 }
 
