@@ -20,6 +20,9 @@ export interface RenderAppOptions {
   seed?(services: Services, fakes: FakeAdapters): unknown;
 }
 
+/** React Navigation updates its state 32 ms after a tab change. */
+const TAB_TRANSITION_MS = 50;
+
 const stopCallbacks: (() => void)[] = [];
 
 afterEach(async () => {
@@ -43,14 +46,14 @@ export async function renderApp({ profile = {}, fakes, seed }: RenderAppOptions 
   return started;
 }
 
-/** Applies the state updates of pending promises and zero-delay timers. */
-export async function flushUpdates() {
-  await act(() => new Promise<void>((resolve) => setTimeout(resolve, 0)));
+/** Applies the state updates of pending promises and of the timers due within `delayMs`. */
+export async function flushUpdates(delayMs = 0) {
+  await act(() => new Promise<void>((resolve) => setTimeout(resolve, delayMs)));
 }
 
 export async function openTab(name: 'Today' | 'Diary' | 'Insights' | 'Settings') {
   fireEvent.press(await screen.findByRole('tab', { name }));
-  await flushUpdates();
+  await flushUpdates(TAB_TRANSITION_MS);
 }
 
 export async function pressButton(name: string | RegExp) {

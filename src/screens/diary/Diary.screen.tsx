@@ -35,7 +35,7 @@ export function DiaryScreen() {
 
   return (
     <TabScreen title="Diary" accessory={headerButtons} isScrollable={false}>
-      <View className="px-4 pt-2">
+      <View className="gap-1 px-4 pt-2 pb-1">
         {isSearchOpen && (
           <View className="py-1">
             <TextField

@@ -22,7 +22,9 @@ export function DayRow({ row, isFirst, isLast, onOpenDay }: DayRowProps) {
       className={cn(
         'overflow-hidden bg-surface',
         isFirst && 'rounded-t-3xl',
-        isLast && 'rounded-b-3xl',
+
+        // The overlap hides the seam that a fractional row height leaves above the next row.
+        isLast ? 'rounded-b-3xl' : '-mb-px pb-px',
       )}
     >
       {!isFirst && <View className="mx-4 h-px bg-separator" />}

@@ -33,12 +33,12 @@ const renderDeleteLabel = () => <ActionLabel icon={Trash} tone="danger" label="D
 interface SwipeActionsProps {
   onRepeat: () => void;
   onDelete: () => void;
-  onDragChange: (isDragging: boolean) => void;
+  onDragStart: () => void;
   children: ReactNode;
 }
 
 /** A completed swipe starts its action and closes the row, so a recycled row is never open. */
-export function SwipeActions({ onRepeat, onDelete, onDragChange, children }: SwipeActionsProps) {
+export function SwipeActions({ onRepeat, onDelete, onDragStart, children }: SwipeActionsProps) {
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   function completeSwipe(direction: SwipeDirection) {
@@ -56,9 +56,8 @@ export function SwipeActions({ onRepeat, onDelete, onDragChange, children }: Swi
       dragOffsetFromRightEdge={ACTIVATION_OFFSET}
       renderLeftActions={renderRepeatLabel}
       renderRightActions={renderDeleteLabel}
-      onSwipeableOpenStartDrag={() => onDragChange(true)}
+      onSwipeableOpenStartDrag={onDragStart}
       onSwipeableWillOpen={completeSwipe}
-      onSwipeableClose={() => onDragChange(false)}
     >
       <View className="bg-surface">{children}</View>
     </Swipeable>
