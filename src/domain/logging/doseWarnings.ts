@@ -1,4 +1,5 @@
-import type { EntryOf } from '../entries';
+import type { DoseKind, EntryOf } from '../entries';
+import { calculateMedian } from '../statistics/aggregates';
 import { DAY_MS, HOUR_MS } from '../time';
 
 type Dose = EntryOf<'insulin'>;
@@ -15,21 +16,23 @@ export type DoseWarning =
   | { kind: 'largeDose'; dose: Dose; usualUnits: number }
   | { kind: 'secondBasal'; dose: Dose; otherDose: Dose };
 
-/** The lower median, which is always one of `values`. Null with too few values. */
 function findUsualValue(values: readonly number[]): number | null {
-  if (values.length < MIN_HISTORY_COUNT) return null;
-  const sortedValues = [...values].sort((first, second) => first - second);
-  return sortedValues[Math.floor((values.length - 1) / 2)] ?? null;
+  return values.length < MIN_HISTORY_COUNT ? null : calculateMedian(values);
 }
 
-function checkDoseSize(dose: Dose, sameKindDoses: readonly Dose[]): DoseWarning | null {
-  const usualUnits = findUsualValue(sameKindDoses.map(({ units }) => units));
+function checkDoseSize(dose: Dose, otherDoses: readonly Dose[]): DoseWarning | null {
+  const findUsualUnits = (kind: DoseKind) =>
+    findUsualValue(otherDoses.filter((other) => other.kind === kind).map(({ units }) => units));
+  // Corrections can be too rare to have a usual size; they use the same insulin as boluses.
+  const usualUnits =
+    findUsualUnits(dose.kind) ?? (dose.kind === 'correction' ? findUsualUnits('bolus') : null);
   if (!usualUnits || dose.units < usualUnits * LARGE_DOSE_FACTOR) return null;
   return { kind: 'largeDose', dose, usualUnits };
 }
 
 /** "Soon" is half of the user's usual interval, so twice-daily and weekly insulins both work. */
-function checkBasalGap(dose: Dose, basalDoses: readonly Dose[]): DoseWarning | null {
+function checkBasalGap(dose: Dose, otherDoses: readonly Dose[]): DoseWarning | null {
+  const basalDoses = otherDoses.filter(({ kind }) => kind === 'basal');
   const intervalsMs = basalDoses.flatMap(({ timeMs }, index) => {
     const previousDose = basalDoses[index - 1];
     return previousDose ? [timeMs - previousDose.timeMs] : [];
@@ -52,12 +55,12 @@ export function listDoseWarnings(
   history: readonly Dose[],
   storedDose?: Dose,
 ): DoseWarning[] {
-  const sameKindDoses = history.filter(({ id, kind }) => kind === dose.kind && id !== dose.id);
+  const otherDoses = history.filter(({ id }) => id !== dose.id);
   const isSameKind = storedDose?.kind === dose.kind;
   const isNewAmount = !isSameKind || storedDose.units !== dose.units;
   const isNewTime = !isSameKind || storedDose.timeMs !== dose.timeMs;
   return [
-    isNewAmount ? checkDoseSize(dose, sameKindDoses) : null,
-    isNewTime && dose.kind === 'basal' ? checkBasalGap(dose, sameKindDoses) : null,
+    isNewAmount ? checkDoseSize(dose, otherDoses) : null,
+    isNewTime && dose.kind === 'basal' ? checkBasalGap(dose, otherDoses) : null,
   ].filter((warning) => warning !== null);
 }

@@ -1,5 +1,5 @@
 import type { Entry } from '@/domain/entries';
-import { describeEntry, DOSE_KIND_LABELS } from '@/domain/entryTypes';
+import { describeEntry } from '@/domain/entryTypes';
 import { formatDuration, type Formatter } from '@/domain/formatter';
 import type { DoseWarning } from '@/domain/logging/doseWarnings';
 import type { LowTreatment } from '@/domain/logging/lowTreatment';
@@ -19,12 +19,10 @@ export function describeDoseWarning(warning: DoseWarning, formatter: Formatter) 
   const unitsText = formatUnits(dose.units, formatter);
   const buttons = { confirmLabel: `Save ${unitsText}`, cancelLabel: 'Go back' };
   if (warning.kind === 'largeDose') {
-    const kindText = DOSE_KIND_LABELS[dose.kind].toLowerCase();
-    const usualText = formatUnits(warning.usualUnits, formatter);
     return {
       ...buttons,
       title: `Is ${unitsText} right?`,
-      message: `That is several times the ${kindText} you usually log, which is about ${usualText}.`,
+      message: `That is at least ${Math.floor(dose.units / warning.usualUnits)} times what you usually log. Check that it is what you took.`,
     };
   }
   const { otherDose } = warning;
