@@ -29,6 +29,13 @@ describe('onboarding', () => {
     expect(screen.getByText(/gives no medical advice/)).toBeOnTheScreen();
   });
 
+  it('explains why it appears when the stored profile is unreadable', async () => {
+    const fakes = createFakeAdapters();
+    fakes.store.set('documents/profile', '{');
+    await openStep([], fakes);
+    expect(screen.getByText('Part of your diary could not be read')).toBeOnTheScreen();
+  });
+
   it('stores the answers as the profile', async () => {
     const { services } = await openStep(['Get started']);
     fireEvent.press(screen.getByRole('radio', { name: /^Type 2/ }));

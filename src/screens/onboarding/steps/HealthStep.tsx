@@ -4,6 +4,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 
 import { SettingsGroup, SettingsRow } from '@/components';
+import { HEALTH_STORE_NAMES } from '@/domain/health';
 import { useServices } from '@/stores/ServicesContext';
 
 import type { StepProps } from '../StepLayout';
@@ -11,7 +12,7 @@ import { PermissionStep } from './PermissionStep';
 
 export function HealthStep(stepProps: StepProps) {
   const { health, adapters } = useServices();
-  const storeName = adapters.operatingSystem === 'ios' ? 'Apple Health' : 'Health Connect';
+  const storeName = HEALTH_STORE_NAMES[adapters.operatingSystem];
 
   // HealthKit does not disclose whether reading was refused, so any answer leads on.
   async function requestAccess() {

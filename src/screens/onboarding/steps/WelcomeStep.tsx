@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button, Logo, ScreenLayout, SettingsGroup, SettingsRow, Text } from '@/components';
 import { OnboardingRestoreButton } from '@/screens/data/OnboardingRestoreButton';
 import { MedicalDisclaimer } from '@/screens/settings/components/MedicalDisclaimer';
+import { UnreadableRecordsNotice } from '@/screens/settings/components/UnreadableRecordsNotice';
 
 export function WelcomeStep({ onNext }: { onNext: () => void }) {
   const footer = (
@@ -16,6 +17,8 @@ export function WelcomeStep({ onNext }: { onNext: () => void }) {
   );
   return (
     <ScreenLayout footer={footer}>
+      {/* An unreadable profile leads here although the entries still exist. */}
+      <UnreadableRecordsNotice />
       <View className="grow items-center justify-center gap-1 py-4">
         <Logo />
         <Text variant="largeTitle" role="heading" className="pt-4 text-center">
