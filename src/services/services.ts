@@ -44,6 +44,7 @@ export function createServices(adapters: PlatformAdapters, repository: Repositor
     sensor: new SensorService(context, sensorState, alerts, liveStatus),
     health: new HealthService(context),
     reminders: new ReminderService(context),
+    csvExport: new ExportService(context),
   };
   const lifecycle = new ServiceGroup(
     { time: context.time, ...backgroundServices },
@@ -58,7 +59,6 @@ export function createServices(adapters: PlatformAdapters, repository: Repositor
     entry: new EntryService(context),
     insights: new InsightsService(context),
     report: new ReportService(context),
-    csvExport: new ExportService(context),
     backup: new BackupService(context),
     fileImport: new ImportService(context),
     erase: new EraseService(context, lifecycle),

@@ -12,7 +12,7 @@ import {
 
 import { DayTable } from './dayTable';
 import type { Changes } from './journaledStore';
-import type { RecordStore } from './recordStore';
+import type { RecordStore, WriteOptions } from './recordStore';
 
 export const tombstoneSchema = z.object({
   id: z.string(),
@@ -114,7 +114,7 @@ export class EntryRepository {
   }
 
   /** Stores all of `changes`, or throws and stores none. */
-  applyChanges(changes: EntryChanges): void {
+  applyChanges(changes: EntryChanges, { isSilent }: WriteOptions = {}): void {
     const changedDays = new Map<number, EntryDay>();
     const removeId = ({ id, timeMs }: { id: string; timeMs: number }): EntryDay => {
       const dayIndex = getUtcDayIndex(timeMs);
@@ -135,7 +135,7 @@ export class EntryRepository {
     if (changedDays.size === 0) return;
 
     this.records.write(this.encodeDays(changedDays));
-    this.notifyChange(changes);
+    if (!isSilent) this.notifyChange(changes);
   }
 
   notifyChange(changes: EntryChanges = {}): void {

@@ -84,20 +84,20 @@ function decodeSeriesLine(line: string): GlucoseSeries {
   const { length } = times;
   const series: GlucoseSeries = {
     length,
-    timesSeconds: new Uint32Array(times),
+    timesSeconds: new Float64Array(times),
     valuesMgdl: new Uint16Array(values),
     weights: new Uint16Array(weights),
     offsetsMinutes: fillRuns(new Int16Array(length), offsetRuns),
     flags: fillRuns(new Uint8Array(length), flagRuns),
   };
-  // A typed array stores 0 for an element that is not a number; no time or value is ever 0.
+  // For an element that is not a number, an integer array stores 0 and a float array NaN.
   if (
     series.valuesMgdl.length !== length ||
     series.weights.length !== length ||
     series.valuesMgdl.includes(0) ||
-    series.timesSeconds.includes(0)
+    series.timesSeconds.includes(NaN)
   ) {
-    throw new Error(`Invalid reading columns; expected ${length} positive numbers in each`);
+    throw new Error(`Invalid reading columns; expected ${length} numbers in each`);
   }
   return series;
 }

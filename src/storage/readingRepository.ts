@@ -22,27 +22,25 @@ import {
   encodeReadingDay,
   type ReadingDay,
 } from './readingCodec';
-import type { RecordStore } from './recordStore';
+import type { RecordStore, WriteOptions } from './recordStore';
 
 const EMPTY_DAY: ReadingDay = { readings: [], deletedReadings: [] };
 const CACHED_DAY_COUNT = 16;
-// The limits of the stored columns.
-const MAX_TIME_MS = 0xffff_ffff * SECOND_MS;
+// The limit of the stored column.
 const MAX_VALUE_MGDL = 0xffff;
 
 /** Truncates the time to whole seconds. Throws for a reading that the columns cannot hold. */
 function normalizeReading(reading: SensorReading): SensorReading {
   const { timeMs, offsetMinutes } = reading;
   const valueMgdl = getEffectiveMgdl(reading.glucose);
-  const isValid =
-    timeMs >= SECOND_MS && timeMs <= MAX_TIME_MS && valueMgdl >= 1 && valueMgdl <= MAX_VALUE_MGDL;
+  const isValid = Number.isFinite(timeMs) && valueMgdl >= 1 && valueMgdl <= MAX_VALUE_MGDL;
   if (!isValid || !Number.isInteger(offsetMinutes)) {
     throw new RangeError(
       `Invalid reading: timeMs ${timeMs}, offsetMinutes ${offsetMinutes}, valueMgdl ${valueMgdl}`,
     );
   }
-  const fractionMs = timeMs % SECOND_MS;
-  return fractionMs === 0 ? reading : { ...reading, timeMs: timeMs - fractionMs };
+  const wholeTimeMs = Math.floor(timeMs / SECOND_MS) * SECOND_MS;
+  return wholeTimeMs === timeMs ? reading : { ...reading, timeMs: wholeTimeMs };
 }
 
 function groupByUtcDay(readings: readonly SensorReading[]): Map<number, SensorReading[]> {
@@ -123,9 +121,9 @@ export class ReadingRepository {
   }
 
   /** Stores and returns the new `readings`. Each day is one write, so a repeat is harmless. */
-  addReadings(readings: readonly SensorReading[]): SensorReading[] {
+  addReadings(readings: readonly SensorReading[], options: WriteOptions = {}): SensorReading[] {
     const newReadings = this.filterNewReadings(readings);
-    this.updateDays(newReadings, (day, additions) => ({
+    this.updateDays(newReadings, options, (day, additions) => ({
       ...day,
       readings: [...day.readings, ...additions].sort(compareByTime),
     }));
@@ -133,8 +131,8 @@ export class ReadingRepository {
   }
 
   /** Removes `readings`, where stored, and leaves a tombstone for each. */
-  deleteReadings(readings: readonly SensorReading[]): void {
-    this.updateDays(readings.map(normalizeReading), (day, deletions) => ({
+  deleteReadings(readings: readonly SensorReading[], options: WriteOptions = {}): void {
+    this.updateDays(readings.map(normalizeReading), options, (day, deletions) => ({
       readings: subtractReadings(day.readings, deletions),
       deletedReadings: [...subtractReadings(day.deletedReadings, deletions), ...deletions].sort(
         compareByTime,
@@ -143,8 +141,8 @@ export class ReadingRepository {
   }
 
   /** Removes `readings` and their tombstones, so that they can be added again. */
-  purgeReadings(readings: readonly SensorReading[]): void {
-    this.updateDays(readings.map(normalizeReading), (day, removals) => ({
+  purgeReadings(readings: readonly SensorReading[], options: WriteOptions = {}): void {
+    this.updateDays(readings.map(normalizeReading), options, (day, removals) => ({
       readings: subtractReadings(day.readings, removals),
       deletedReadings: subtractReadings(day.deletedReadings, removals),
     }));
@@ -156,6 +154,7 @@ export class ReadingRepository {
 
   private updateDays(
     readings: readonly SensorReading[],
+    { isSilent }: WriteOptions,
     updateDay: (day: ReadingDay, dayReadings: SensorReading[]) => ReadingDay,
   ): void {
     if (readings.length === 0) return;
@@ -168,7 +167,7 @@ export class ReadingRepository {
         if (text !== null) this.days.cacheDay(dayIndex, text, day);
       }
     } finally {
-      this.notifyChange();
+      if (!isSilent) this.notifyChange();
     }
   }
 

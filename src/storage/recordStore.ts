@@ -5,6 +5,11 @@ import { type Changes, JOURNAL_KEY, JournaledStore, parseJournal } from './journ
 
 const UNREADABLE_PREFIX = 'unreadable/';
 
+export interface WriteOptions {
+  /** Notifies no listener. A bulk write calls the repository's `notifyChange` once, at its end. */
+  isSilent?: boolean;
+}
+
 /** Reads records through a decoder. A record that fails to decode is moved aside, never lost. */
 export class RecordStore {
   /** Increases after a record is found to be unreadable. */

@@ -47,7 +47,8 @@ function buildHourHistograms(series: GlucoseSeries): HourHistogram[] {
     const offsetMinutes = offsetsMinutes[index]!;
     const hourIndex = Math.floor((timesSeconds[index]! + offsetMinutes * 60) / 3600);
     const hourEndSeconds = (hourIndex + 1) * 3600 - offsetMinutes * 60;
-    const histogram = histograms[hourIndex % 24]!;
+    const dayIndex = Math.floor(hourIndex / 24);
+    const histogram = histograms[hourIndex - dayIndex * 24]!;
     const { weightsByMgdl, dayIndexes } = histogram;
     let hourWeight = 0;
     do {
@@ -58,7 +59,6 @@ function buildHourHistograms(series: GlucoseSeries): HourHistogram[] {
       index++;
     } while (offsetsMinutes[index] === offsetMinutes && timesSeconds[index]! < hourEndSeconds);
     histogram.totalWeight += hourWeight;
-    const dayIndex = Math.floor(hourIndex / 24);
     if (dayIndexes[dayIndexes.length - 1] !== dayIndex) dayIndexes.push(dayIndex);
   }
   return histograms;

@@ -13,7 +13,7 @@ export const SERIES_FLAGS: readonly GlucoseFlag[] = ['normal', 'belowRange', 'ab
 /** Glucose readings as columns of equal length, ascending by time. The input of all statistics. */
 export interface GlucoseSeries {
   length: number;
-  timesSeconds: Uint32Array;
+  timesSeconds: Float64Array;
   offsetsMinutes: Int16Array;
   /** Integer mg/dL; the device's limit for an out-of-range reading. */
   valuesMgdl: Uint16Array;
@@ -30,7 +30,7 @@ export type GlucoseSources = Record<GlucoseSource, GlucoseSeries>;
 export function allocateSeries(length: number): GlucoseSeries {
   return {
     length,
-    timesSeconds: new Uint32Array(length),
+    timesSeconds: new Float64Array(length),
     offsetsMinutes: new Int16Array(length),
     valuesMgdl: new Uint16Array(length),
     flags: new Uint8Array(length),
@@ -130,7 +130,7 @@ export function createManualSeries(
   const series = allocateSeries(readings.length);
   series.weights.fill(1);
   readings.forEach((reading, index) => {
-    series.timesSeconds[index] = reading.timeMs / SECOND_MS;
+    series.timesSeconds[index] = Math.floor(reading.timeMs / SECOND_MS);
     series.offsetsMinutes[index] = reading.offsetMinutes;
     series.valuesMgdl[index] = getEffectiveMgdl(reading.glucose);
     series.flags[index] = SERIES_FLAGS.indexOf(reading.glucose.flag);

@@ -6,6 +6,7 @@ import { GlucoseChart } from '@/components/charts/GlucoseChart';
 import { isTimelineEmpty } from '@/domain/charts/timeline';
 import { getTargetRange } from '@/domain/profile';
 import { useRouteParams } from '@/navigation/navigation';
+import { DayEntries } from '@/screens/diary/components/DayEntries';
 import { DayTotals } from '@/screens/today/components/DayTotals';
 import type { Services } from '@/services/services';
 import { useFormatter } from '@/stores/useFormatter';
@@ -44,6 +45,7 @@ export function DayScreen() {
           <DayTotals entries={entries} />
         </Card>
       )}
+      <DayEntries dayIndex={dayIndex} />
       {entries.length === 0 && !sensorSummary && (
         <EmptyState
           icon={CalendarOff}

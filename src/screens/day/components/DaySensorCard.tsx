@@ -1,4 +1,5 @@
 import { ChartCard, Text } from '@/components';
+import { RangeBar } from '@/components/charts/RangeBar';
 import { formatCount } from '@/domain/formatter';
 import type { GlucoseSummary } from '@/domain/statistics/summary';
 import { convertMgdlToMmol } from '@/domain/units';
@@ -21,6 +22,7 @@ export function DaySensorCard({
       caption={formatCount(summary.readingCount, 'reading')}
       onPress={() => navigation.navigate('DayReadings', { dayIndex })}
     >
+      <RangeBar rangePercents={summary.rangePercents} />
       <Text variant="caption">{`Average ${average} ${formatter.glucoseUnitLabel}`}</Text>
     </ChartCard>
   );
