@@ -1,5 +1,4 @@
 import type { EntryType } from '@/domain/entries';
-import { scanUtcDay } from '@/storage/entryScan';
 
 import { type DiaryDay, type DiaryFilter, UNFILTERED } from './diaryList/diaryDay';
 import { DiaryDayReader } from './diaryList/diaryDayReader';
@@ -30,7 +29,7 @@ export class DiaryListService {
       if (index > 0 && index % SCANNED_DAYS_PER_SLICE === 0)
         await adapters.clock.yieldToEventLoop();
       if (signal?.aborted) return;
-      const types = scanUtcDay(repository.entries, dayIndex, (entries) =>
+      const types = repository.entries.scanUtcDay(dayIndex, (entries) =>
         entries.map((entry) => entry.type),
       );
       for (const type of types) {

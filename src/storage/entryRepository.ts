@@ -78,10 +78,22 @@ export class EntryRepository {
     return this.days.readDay(dayIndex) ?? EMPTY_DAY;
   }
 
-  /** Tests the stored JSON of a day without decoding it; false when the day has no record. */
-  testUtcDayText(dayIndex: number, predicate: (text: string) => boolean): boolean {
+  /**
+   * Maps the entries of a day without validating them, which is about ten times faster than
+   * `readUtcDay`. Use the result only to decide which days to read; never display it.
+   */
+  scanUtcDay<Result>(
+    dayIndex: number,
+    mapEntries: (entries: readonly Entry[]) => Result[],
+  ): Result[] {
     const text = this.records.read(this.days.getKey(dayIndex), String);
-    return text !== undefined && predicate(text);
+    if (text === undefined) return [];
+    try {
+      return mapEntries((JSON.parse(text) as EntryDay).entries);
+    } catch {
+      // The validated read moves an unreadable record aside and reports it.
+      return mapEntries(this.readUtcDay(dayIndex).entries);
+    }
   }
 
   listInRange(range: TimeRange): Entry[] {

@@ -6,7 +6,6 @@ import { splitSeriesByLocalDay } from '@/domain/statistics/series';
 import { summarizeGlucose } from '@/domain/statistics/summary';
 import { compareByTime, DAY_MS, getLocalDayIndex } from '@/domain/time';
 import { calculateTotals } from '@/domain/totals';
-import { scanUtcDay } from '@/storage/entryScan';
 
 import type { ServiceContext } from '../serviceContext';
 import {
@@ -83,7 +82,7 @@ export class DiaryDayReader {
   private listMatchingDays(utcDayIndex: number): number[] {
     let dayIndexes = this.matchingDaysByUtcDay.get(utcDayIndex);
     if (!dayIndexes) {
-      dayIndexes = scanUtcDay(this.context.repository.entries, utcDayIndex, (entries) =>
+      dayIndexes = this.context.repository.entries.scanUtcDay(utcDayIndex, (entries) =>
         entries.filter(this.matchesFilter).map(getLocalDayIndex),
       );
       this.matchingDaysByUtcDay.set(utcDayIndex, dayIndexes);
