@@ -55,10 +55,18 @@ const outgoingSampleBase = z.object({
 
 export const outgoingSampleSchema = z.discriminatedUnion('metric', [
   outgoingSampleBase.extend({ metric: z.literal('glucose'), valueMmol: z.number() }),
-  outgoingSampleBase.extend({ metric: z.literal('insulin'), units: z.number(), isBasal: z.boolean() }),
+  outgoingSampleBase.extend({
+    metric: z.literal('insulin'),
+    units: z.number(),
+    isBasal: z.boolean(),
+  }),
   outgoingSampleBase.extend({ metric: z.literal('carbs'), carbsG: z.number() }),
   outgoingSampleBase.extend({ metric: z.literal('weight'), weightKg: z.number() }),
-  outgoingSampleBase.extend({ metric: z.literal('bloodPressure'), systolic: z.number(), diastolic: z.number() }),
+  outgoingSampleBase.extend({
+    metric: z.literal('bloodPressure'),
+    systolic: z.number(),
+    diastolic: z.number(),
+  }),
   outgoingSampleBase.extend({ metric: z.literal('heartRate'), bpm: z.number() }),
 ]);
 
@@ -82,7 +90,10 @@ export const healthDaySchema = z.object({
 export type HealthDay = z.infer<typeof healthDaySchema>;
 
 /** A logged walk is usually in the store's total too, so the larger figure counts, not the sum. */
-export function mergeActivity(storeTotal: number | null, loggedTotal: number | null): number | null {
+export function mergeActivity(
+  storeTotal: number | null,
+  loggedTotal: number | null,
+): number | null {
   if (storeTotal === null || loggedTotal === null) return storeTotal ?? loggedTotal;
   return Math.max(storeTotal, loggedTotal);
 }

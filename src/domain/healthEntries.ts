@@ -41,13 +41,23 @@ export function createOutgoingSample(entry: Entry): OutgoingSample | null {
       if (entry.glucose.flag !== 'normal') return null;
       return { ...identity, metric: 'glucose', valueMmol: entry.glucose.valueMmol };
     case 'insulin':
-      return { ...identity, metric: 'insulin', units: entry.units, isBasal: entry.kind === 'basal' };
+      return {
+        ...identity,
+        metric: 'insulin',
+        units: entry.units,
+        isBasal: entry.kind === 'basal',
+      };
     case 'meal':
       return { ...identity, metric: 'carbs', carbsG: entry.carbsG };
     case 'weight':
       return { ...identity, metric: 'weight', weightKg: entry.weightKg };
     case 'bloodPressure':
-      return { ...identity, metric: 'bloodPressure', systolic: entry.systolic, diastolic: entry.diastolic };
+      return {
+        ...identity,
+        metric: 'bloodPressure',
+        systolic: entry.systolic,
+        diastolic: entry.diastolic,
+      };
     case 'heartRate':
       return { ...identity, metric: 'heartRate', bpm: entry.bpm };
     default:

@@ -27,11 +27,17 @@ export function isAccessNeeded(status: MetricStatus | undefined): boolean {
 }
 
 /** Active plus resting energy, each rounded first so that the displayed figures add up. */
-export function calculateTotalEnergy({ activeEnergy, restingEnergy }: HealthSummary): MetricState<number> {
+export function calculateTotalEnergy({
+  activeEnergy,
+  restingEnergy,
+}: HealthSummary): MetricState<number> {
   if (activeEnergy.status === 'off' || restingEnergy.status === 'off') return { status: 'off' };
   if (restingEnergy.status !== 'ok') return restingEnergy;
   if (activeEnergy.status !== 'ok') return activeEnergy;
   // Active energy alone is not a total, whereas a day can start without any activity.
   if (restingEnergy.value === null) return restingEnergy;
-  return { status: 'ok', value: Math.round(restingEnergy.value) + Math.round(activeEnergy.value ?? 0) };
+  return {
+    status: 'ok',
+    value: Math.round(restingEnergy.value) + Math.round(activeEnergy.value ?? 0),
+  };
 }

@@ -1,16 +1,22 @@
 import { z } from 'zod';
 
-import { type Entry, GLUCOSE_CONTEXTS } from './entries';
+import { type Entry, GLUCOSE_CONTEXTS, type GlucoseContext } from './entries';
 import { listIntegers } from './statistics/aggregates';
-import { DAY_MS, getLocalDayIndex, HOUR_MS, MINUTE_MS, resolveLocalTime, type TimeZone } from './time';
+import {
+  DAY_MS,
+  getLocalDayIndex,
+  HOUR_MS,
+  MINUTE_MS,
+  resolveLocalTime,
+  type TimeZone,
+} from './time';
 
-export const DAILY_REMINDER_KINDS = ['basal', 'medication', 'glucose'] as const;
 export const AFTER_MEAL_DELAYS_MINUTES = [60, 90, 120, 180] as const;
 export const MAX_DAILY_REMINDER_COUNT = 12;
 
 /** What a tap on the notification opens. */
 export const reminderTargetSchema = z.object({
-  kind: z.enum([...DAILY_REMINDER_KINDS, 'afterMeal']),
+  kind: z.enum(['basal', 'medication', 'glucose', 'afterMeal']),
   medicationId: z.string().nullable(),
   context: z.enum(GLUCOSE_CONTEXTS).nullable(),
 });
@@ -26,7 +32,48 @@ export const reminderSchema = reminderTargetSchema.extend({
 
 export type Reminder = z.infer<typeof reminderSchema>;
 export type ReminderTarget = z.infer<typeof reminderTargetSchema>;
-export type DailyReminderKind = (typeof DAILY_REMINDER_KINDS)[number];
+
+export const DEFAULT_REMINDER_MINUTES: Record<Reminder['kind'], number> = {
+  basal: 22 * 60,
+  medication: 8 * 60,
+  glucose: 7 * 60,
+  afterMeal: 120,
+};
+
+const READING_NAMES: Record<GlucoseContext, string> = {
+  fasting: 'Fasting reading',
+  beforeMeal: 'Reading before a meal',
+  afterMeal: 'Reading after a meal',
+  bedtime: 'Bedtime reading',
+};
+
+/** A diary has at most one; its fixed id lets a restore merge it. */
+export const DEFAULT_AFTER_MEAL_REMINDER: Reminder = {
+  id: 'afterMeal',
+  kind: 'afterMeal',
+  name: READING_NAMES.afterMeal,
+  medicationId: null,
+  context: 'afterMeal',
+  minutes: DEFAULT_REMINDER_MINUTES.afterMeal,
+  isEnabled: false,
+  updatedAtMs: 0,
+};
+
+/** The name of a reminder that is not for a medication. */
+export function getReminderName({ kind, context }: ReminderTarget): string {
+  if (kind === 'basal') return 'Basal insulin';
+  return context ? READING_NAMES[context] : 'Glucose reading';
+}
+
+type ReminderIdentity = Pick<Reminder, 'kind' | 'medicationId' | 'minutes'>;
+
+export function isSameReminder(first: ReminderIdentity, second: ReminderIdentity): boolean {
+  return (
+    first.kind === second.kind &&
+    first.medicationId === second.medicationId &&
+    first.minutes === second.minutes
+  );
+}
 
 /** A daily reminder on one local date. */
 export interface Occurrence {
@@ -46,7 +93,10 @@ export function listOccurrences(
 ): Occurrence[] {
   return listIntegers(firstDayIndex, lastDayIndex).flatMap((dayIndex) =>
     reminders.map((reminder) => {
-      const { timeMs } = resolveLocalTime(dayIndex * DAY_MS + reminder.minutes * MINUTE_MS, timeZone);
+      const { timeMs } = resolveLocalTime(
+        dayIndex * DAY_MS + reminder.minutes * MINUTE_MS,
+        timeZone,
+      );
       return { reminder, dayIndex, timeMs };
     }),
   );
@@ -62,7 +112,10 @@ function canComplete(entry: Entry, { reminder, dayIndex, timeMs }: Occurrence): 
       return reminder.kind === 'medication' && entry.medicationId === reminder.medicationId;
     case 'glucose':
       // A reading at midnight says nothing about 03:00, so it does not replace that check.
-      return reminder.kind === 'glucose' && (isTimely || (entry.context !== null && entry.context === reminder.context));
+      return (
+        reminder.kind === 'glucose' &&
+        (isTimely || (entry.context !== null && entry.context === reminder.context))
+      );
     default:
       return false;
   }
@@ -72,7 +125,10 @@ function canComplete(entry: Entry, { reminder, dayIndex, timeMs }: Occurrence): 
  * Each entry completes one occurrence, the nearest in time. A morning tablet therefore leaves the
  * evening reminder, and last night's basal logged at 00:30 leaves tonight's.
  */
-export function findCompletedOccurrences(occurrences: readonly Occurrence[], entries: readonly Entry[]): Set<Occurrence> {
+export function findCompletedOccurrences(
+  occurrences: readonly Occurrence[],
+  entries: readonly Entry[],
+): Set<Occurrence> {
   return new Set(
     entries.flatMap((entry) => {
       const getDistanceMs = ({ timeMs }: Occurrence) => Math.abs(timeMs - entry.timeMs);

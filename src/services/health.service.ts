@@ -10,7 +10,11 @@ import type { HealthSummary, ImportStatuses } from '@/domain/healthSummary';
 import { type ReadableState, type Unsubscribe, WritableState } from '@/domain/state';
 import { MINUTE_MS } from '@/domain/time';
 import type { HealthResult } from '@/platform/health/healthStore';
-import { HEALTH_SETTINGS_DOCUMENT, type HealthSettings, type OutboxItem } from '@/storage/healthDocuments';
+import {
+  HEALTH_SETTINGS_DOCUMENT,
+  type HealthSettings,
+  type OutboxItem,
+} from '@/storage/healthDocuments';
 
 import { CoalescingTask } from './coalescingTask';
 import { DailyHistory } from './health/dailyHistory';
@@ -54,14 +58,24 @@ export class HealthService implements ServiceLifecycle {
     const { operatingSystem, logError } = context.adapters;
     this.storeName = HEALTH_STORE_NAMES[operatingSystem];
     // Health Connect has no insulin record.
-    this.writableMetrics = WRITE_METRICS.filter((metric) => metric !== 'insulin' || operatingSystem === 'ios');
+    this.writableMetrics = WRITE_METRICS.filter(
+      (metric) => metric !== 'insulin' || operatingSystem === 'ios',
+    );
     this.settingsDocument = context.repository.openDocument(HEALTH_SETTINGS_DOCUMENT);
     this.summaryReader = new SummaryReader(context, (metric) => this.isReadEnabled(metric));
     this.history = new DailyHistory(context);
     this.importer = new SampleImporter(context);
-    this.outbox = new Outbox(context, (metric) => this.settings.getState().writeMetrics.includes(metric));
-    this.readTask = new CoalescingTask(() => this.readStore(), (error) => logError('read health store', error));
-    this.writeTask = new CoalescingTask(() => this.writeStore(), (error) => logError('write health store', error));
+    this.outbox = new Outbox(context, (metric) =>
+      this.settings.getState().writeMetrics.includes(metric),
+    );
+    this.readTask = new CoalescingTask(
+      () => this.readStore(),
+      (error) => logError('read health store', error),
+    );
+    this.writeTask = new CoalescingTask(
+      () => this.writeStore(),
+      (error) => logError('write health store', error),
+    );
 
     this.availability = new WritableState<boolean | null>(null, logError);
     this.settings = this.settingsDocument;
@@ -93,6 +107,10 @@ export class HealthService implements ServiceLifecycle {
     await Promise.all([this.readTask.requestRun(), this.writeTask.requestRun()]);
   }
 
+  async reset(): Promise<void> {
+    this.outbox.discardAll();
+  }
+
   stop(): void {
     for (const unsubscribe of this.unsubscribers.splice(0)) unsubscribe();
   }
@@ -112,7 +130,8 @@ export class HealthService implements ServiceLifecycle {
     const { healthStore } = this.context.adapters;
     const { readMetrics, writeMetrics } = this.settings.getState();
     if (readMetrics.length > 0) this.logFailure(await healthStore.requestReadAccess(readMetrics));
-    if (writeMetrics.length > 0) this.logFailure(await healthStore.requestWriteAccess(writeMetrics));
+    if (writeMetrics.length > 0)
+      this.logFailure(await healthStore.requestWriteAccess(writeMetrics));
     await this.refresh();
   }
 
@@ -121,6 +140,10 @@ export class HealthService implements ServiceLifecycle {
     const result = await this.context.adapters.healthStore.openSystemSettings();
     this.logFailure(result);
     return result.status === 'ok';
+  }
+
+  subscribeToPolicyRequests(listener: () => void): Unsubscribe {
+    return this.context.adapters.healthStore.subscribeToPolicyRequests(listener);
   }
 
   /** Throws when the setting cannot be stored. Entries that were imported stay in the diary. */

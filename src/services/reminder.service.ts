@@ -8,7 +8,12 @@ import { RECHECKS_DOCUMENT, REMINDERS_DOCUMENT } from '@/storage/reminderDocumen
 import { CatalogService } from './catalog.service';
 import { CoalescingTask } from './coalescingTask';
 import { NotificationScheduler } from './reminders/notificationScheduler';
-import { findActiveRecheck, type PlanInput, planReminders, RECHECK_DELAY_MS } from './reminders/reminderPlan';
+import {
+  findActiveRecheck,
+  type PlanInput,
+  planReminders,
+  RECHECK_DELAY_MS,
+} from './reminders/reminderPlan';
 import type { ServiceContext, ServiceLifecycle } from './serviceContext';
 
 export type ReminderValues = Omit<Reminder, 'id' | 'updatedAtMs'> & { id?: string };
@@ -38,7 +43,10 @@ export class ReminderService implements ServiceLifecycle {
     this.catalog = new CatalogService(adapters, repository.openDocument(REMINDERS_DOCUMENT));
     this.items = this.catalog.items;
     this.rechecks = repository.openDocument(RECHECKS_DOCUMENT);
-    this.status = new WritableState<ScheduleStatus>({ problem: null, horizonMs: null }, adapters.logError);
+    this.status = new WritableState<ScheduleStatus>(
+      { problem: null, horizonMs: null },
+      adapters.logError,
+    );
     this.scheduler = new NotificationScheduler(adapters);
     this.scheduleTask = new CoalescingTask(
       () => this.updateSchedule(),
@@ -52,7 +60,13 @@ export class ReminderService implements ServiceLifecycle {
 
   start(): void {
     const { diary, medications, profile, time } = this.context;
-    const sources = [this.items, medications.items, diary.entryChanges, profile.state, time.todayIndex];
+    const sources = [
+      this.items,
+      medications.items,
+      diary.entryChanges,
+      profile.state,
+      time.todayIndex,
+    ];
     this.unsubscribers = [
       ...sources.map((source) => source.subscribe(() => void this.refresh())),
       time.tickMs.subscribe(() => {
@@ -170,6 +184,9 @@ export class ReminderService implements ServiceLifecycle {
       (planned) => planned.notification.channel === 'recheck' && !failures.includes(planned),
     );
     const failure = failures.length > 0 ? 'failed' : null;
-    this.status.setState({ problem: (await this.isChannelBlocked('reminder')) ? 'blocked' : failure, horizonMs });
+    this.status.setState({
+      problem: (await this.isChannelBlocked('reminder')) ? 'blocked' : failure,
+      horizonMs,
+    });
   }
 }

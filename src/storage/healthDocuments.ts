@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { healthDaySchema, outgoingSampleSchema, SWITCHED_READ_METRICS, WRITE_METRICS } from '@/domain/health';
+import {
+  healthDaySchema,
+  outgoingSampleSchema,
+  SWITCHED_READ_METRICS,
+  WRITE_METRICS,
+} from '@/domain/health';
 
 import type { DocumentDefinition } from './storedDocument';
 
@@ -38,7 +43,10 @@ export const HEALTH_HISTORY_DOCUMENT: DocumentDefinition<z.infer<typeof healthHi
   initialValue: { days: [], lastReadDays: {} },
 };
 
-const outboxItemSchema = z.object({ action: z.enum(['write', 'delete']), sample: outgoingSampleSchema });
+const outboxItemSchema = z.object({
+  action: z.enum(['write', 'delete']),
+  sample: outgoingSampleSchema,
+});
 
 export type OutboxItem = z.infer<typeof outboxItemSchema>;
 

@@ -48,6 +48,8 @@ export class FakeHealthStore implements HealthStore {
     restingEnergy: 1600,
   };
   heartRate: HeartRateSummary | null = { averageBpm: 72, minimumBpm: 54, maximumBpm: 128 };
+  /** Scales the totals of one day, and its average heart rate by a fifth as much. */
+  getDayFactor: (range: TimeRange) => number = () => 1;
   pageSize = 1000;
   /** What this app has written and not deleted, by entry id. */
   readonly writtenSamples = new Map<string, OutgoingSample>();
@@ -123,12 +125,18 @@ export class FakeHealthStore implements HealthStore {
     return this.respond<HealthAccess>(this.isWriteDenied(metric) ? 'denied' : 'granted');
   }
 
-  async readTotal(metric: TotalMetric, _range: TimeRange) {
-    return this.respondToRead(metric, this.totals[metric], null);
+  async readTotal(metric: TotalMetric, range: TimeRange) {
+    const total = this.totals[metric];
+    return this.respondToRead(metric, total && Math.round(total * this.getDayFactor(range)), null);
   }
 
-  async readHeartRateSummary(_range: TimeRange) {
-    return this.respondToRead('heartRate', this.heartRate, null);
+  async readHeartRateSummary(range: TimeRange) {
+    const factor = 1 + (this.getDayFactor(range) - 1) / 5;
+    const summary = this.heartRate && {
+      ...this.heartRate,
+      averageBpm: this.heartRate.averageBpm * factor,
+    };
+    return this.respondToRead('heartRate', summary, null);
   }
 
   async readSamples<Metric extends SampleMetric>(metric: Metric, { cursor, sinceMs }: SampleQuery) {

@@ -1,7 +1,13 @@
 import { Linking } from 'react-native';
 import * as HealthConnect from 'react-native-health-connect';
 
-import type { OutgoingSample, ReadMetric, SampleMetric, TotalMetric, WriteMetric } from '@/domain/health';
+import type {
+  OutgoingSample,
+  ReadMetric,
+  SampleMetric,
+  TotalMetric,
+  WriteMetric,
+} from '@/domain/health';
 import type { ErrorLogger, Unsubscribe } from '@/domain/state';
 import type { TimeRange } from '@/domain/time';
 
@@ -14,7 +20,13 @@ import {
   readSamplePage,
   RECORD_TYPES,
 } from './healthConnectRecords.adapter';
-import type { HealthAccess, HealthResult, HealthStore, SamplePage, SampleQuery } from './healthStore';
+import type {
+  HealthAccess,
+  HealthResult,
+  HealthStore,
+  SamplePage,
+  SampleQuery,
+} from './healthStore';
 
 /** modules/health-privacy rewrites Health Connect's rationale intents to this link. */
 const PRIVACY_POLICY_URL = 'evenday://privacy';
@@ -31,10 +43,15 @@ function listPermissions(
   accessType: 'read' | 'write',
   metrics: readonly (ReadMetric | WriteMetric)[],
 ): HealthConnect.Permission[] {
-  return metrics.flatMap((metric) => (metric === 'insulin' ? [] : { accessType, recordType: RECORD_TYPES[metric] }));
+  return metrics.flatMap((metric) =>
+    metric === 'insulin' ? [] : { accessType, recordType: RECORD_TYPES[metric] },
+  );
 }
 
-async function getAccess(accessType: 'read' | 'write', metric: ReadMetric | WriteMetric): Promise<HealthAccess> {
+async function getAccess(
+  accessType: 'read' | 'write',
+  metric: ReadMetric | WriteMetric,
+): Promise<HealthAccess> {
   const [required] = listPermissions(accessType, [metric]);
   const isGranted = (await HealthConnect.getGrantedPermissions()).some(
     (granted) => granted.accessType === accessType && granted.recordType === required?.recordType,
@@ -48,7 +65,9 @@ export class HealthConnectStore implements HealthStore {
   constructor(private readonly logError: ErrorLogger) {}
 
   async isAvailable() {
-    return (await HealthConnect.getSdkStatus()) === HealthConnect.SdkAvailabilityStatus.SDK_AVAILABLE;
+    return (
+      (await HealthConnect.getSdkStatus()) === HealthConnect.SdkAvailabilityStatus.SDK_AVAILABLE
+    );
   }
 
   openSystemSettings() {
@@ -56,7 +75,9 @@ export class HealthConnectStore implements HealthStore {
   }
 
   requestReadAccess(metrics: readonly ReadMetric[]) {
-    const backgroundPermissions: HealthConnect.BackgroundAccessPermission[] = metrics.includes('glucose')
+    const backgroundPermissions: HealthConnect.BackgroundAccessPermission[] = metrics.includes(
+      'glucose',
+    )
       ? [{ accessType: 'read', recordType: 'BackgroundAccessPermission' }]
       : [];
     return this.requestPermissions([...listPermissions('read', metrics), ...backgroundPermissions]);
@@ -83,7 +104,10 @@ export class HealthConnectStore implements HealthStore {
   }
 
   readSamples<Metric extends SampleMetric>(metric: Metric, query: SampleQuery) {
-    return this.runQuery(metric, async () => (await readSamplePage(metric, query)) as SamplePage<Metric>);
+    return this.runQuery(
+      metric,
+      async () => (await readSamplePage(metric, query)) as SamplePage<Metric>,
+    );
   }
 
   async writeSample(sample: OutgoingSample): Promise<HealthResult> {
@@ -115,7 +139,9 @@ export class HealthConnectStore implements HealthStore {
       if (url === PRIVACY_POLICY_URL) listener();
     };
     // The process can outlive its activity, so each subscription reads the launch link again.
-    Linking.getInitialURL().then(handleUrl, (error: unknown) => this.logError('read launch URL', error));
+    Linking.getInitialURL().then(handleUrl, (error: unknown) =>
+      this.logError('read launch URL', error),
+    );
     const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
     return () => subscription.remove();
   }
@@ -128,7 +154,10 @@ export class HealthConnectStore implements HealthStore {
   }
 
   /** With write access alone, a query succeeds and returns only this app's own records. */
-  private async runQuery<Value>(metric: ReadMetric, query: () => Promise<Value>): Promise<HealthResult<Value>> {
+  private async runQuery<Value>(
+    metric: ReadMetric,
+    query: () => Promise<Value>,
+  ): Promise<HealthResult<Value>> {
     const access = await this.getReadAccess(metric);
     if (access.status !== 'ok') return access;
     return access.value === 'granted' ? this.runOperation(query) : { status: 'denied' };
@@ -140,7 +169,9 @@ export class HealthConnectStore implements HealthStore {
       this.isInitialized ||= await HealthConnect.initialize();
       return { status: 'ok', value: await operation() };
     } catch (error) {
-      return hasErrorCode(error, 'PERMISSION_ERROR') ? { status: 'denied' } : { status: 'failed', error };
+      return hasErrorCode(error, 'PERMISSION_ERROR')
+        ? { status: 'denied' }
+        : { status: 'failed', error };
     }
   }
 }

@@ -6,7 +6,10 @@ import type { TimeRange } from '@/domain/time';
 import { createTimeRangeFilter } from './healthConnectRecords.adapter';
 
 /** The library reports a missing aggregate as 0, without origins. */
-function getRecordedValue(value: number, { dataOrigins }: { dataOrigins: string[] }): number | null {
+function getRecordedValue(
+  value: number,
+  { dataOrigins }: { dataOrigins: string[] },
+): number | null {
   return value === 0 && dataOrigins.length === 0 ? null : value;
 }
 
@@ -36,7 +39,10 @@ async function aggregateRestingEnergy(range: TimeRange): Promise<number | null> 
   return getRecordedValue(result.BASAL_CALORIES_TOTAL.inKilocalories, result);
 }
 
-export async function aggregateTotal(metric: TotalMetric, range: TimeRange): Promise<number | null> {
+export async function aggregateTotal(
+  metric: TotalMetric,
+  range: TimeRange,
+): Promise<number | null> {
   const timeRangeFilter = createTimeRangeFilter(range);
   switch (metric) {
     case 'steps': {
@@ -57,7 +63,10 @@ export async function aggregateTotal(metric: TotalMetric, range: TimeRange): Pro
 }
 
 export async function aggregateHeartRate(range: TimeRange): Promise<HeartRateSummary | null> {
-  const result = await aggregateRecord({ recordType: 'HeartRate', timeRangeFilter: createTimeRangeFilter(range) });
+  const result = await aggregateRecord({
+    recordType: 'HeartRate',
+    timeRangeFilter: createTimeRangeFilter(range),
+  });
   if (result.MEASUREMENTS_COUNT === 0) return null;
   return { averageBpm: result.BPM_AVG, minimumBpm: result.BPM_MIN, maximumBpm: result.BPM_MAX };
 }

@@ -22,7 +22,10 @@ export const RECORD_TYPES = {
 } as const;
 
 type WritableSample = Exclude<OutgoingSample, { metric: 'insulin' }>;
-type SampleRecord = HealthConnect.RecordResult<'BloodGlucose'> | HealthConnect.RecordResult<'Weight'> | HealthConnect.RecordResult<'BloodPressure'>;
+type SampleRecord =
+  | HealthConnect.RecordResult<'BloodGlucose'>
+  | HealthConnect.RecordResult<'Weight'>
+  | HealthConnect.RecordResult<'BloodPressure'>;
 type AnyRecord = { metadata?: HealthConnect.Metadata };
 
 /** `backfill` is set until the records that precede `changesToken` have been read. */
@@ -53,7 +56,10 @@ function isOwnRecord({ metadata }: AnyRecord): boolean {
   return metadata?.clientRecordId?.startsWith(OWN_SAMPLE_PREFIX) ?? false;
 }
 
-async function readAllRecords(recordType: HealthConnect.RecordType, options: HealthConnect.ReadRecordsOptions) {
+async function readAllRecords(
+  recordType: HealthConnect.RecordType,
+  options: HealthConnect.ReadRecordsOptions,
+) {
   const records: AnyRecord[] = [];
   let pageToken: string | undefined;
   do {
@@ -67,7 +73,11 @@ async function readAllRecords(recordType: HealthConnect.RecordType, options: Hea
 function parseRecord(record: SampleRecord): HealthSample | null {
   const { metadata } = record;
   if (!metadata?.id || isOwnRecord(record)) return null;
-  const identity = { id: metadata.id, timeMs: Date.parse(record.time), sourceId: metadata.dataOrigin ?? '' };
+  const identity = {
+    id: metadata.id,
+    timeMs: Date.parse(record.time),
+    sourceId: metadata.dataOrigin ?? '',
+  };
   if ('weight' in record) {
     return { ...identity, metric: 'weight', weightKg: record.weight.inKilograms };
   }
@@ -83,13 +93,16 @@ function parseRecord(record: SampleRecord): HealthSample | null {
   const valueMgdl = record.level.inMilligramsPerDeciliter;
   if (valueMgdl <= 0) return null;
   const { CAPILLARY_BLOOD, INTERSTITIAL_FLUID } = HealthConnect.SpecimenSource;
-  const isManualEntry = metadata.recordingMethod === HealthConnect.RecordingMethod.RECORDING_METHOD_MANUAL_ENTRY;
+  const isManualEntry =
+    metadata.recordingMethod === HealthConnect.RecordingMethod.RECORDING_METHOD_MANUAL_ENTRY;
   return {
     ...identity,
     metric: 'glucose',
     glucose: createGlucoseValue(convertMgdlToMmol(valueMgdl)),
     trend: null,
-    isFingerPrick: record.specimenSource === CAPILLARY_BLOOD || (isManualEntry && record.specimenSource !== INTERSTITIAL_FLUID),
+    isFingerPrick:
+      record.specimenSource === CAPILLARY_BLOOD ||
+      (isManualEntry && record.specimenSource !== INTERSTITIAL_FLUID),
   };
 }
 
@@ -99,19 +112,28 @@ function parseRecords(records: readonly SampleRecord[]): HealthSample[] {
 
 // The token is created first, so a record that is written during the backfill is not missed.
 async function createCursor(metric: SampleMetric, sinceMs: number): Promise<Cursor> {
-  const { nextChangesToken } = await HealthConnect.getChanges({ recordTypes: [RECORD_TYPES[metric]] });
+  const { nextChangesToken } = await HealthConnect.getChanges({
+    recordTypes: [RECORD_TYPES[metric]],
+  });
   return { changesToken: nextChangesToken, backfill: { sinceMs } };
 }
 
-export async function readSamplePage(metric: SampleMetric, { cursor, sinceMs }: SampleQuery): Promise<SamplePage<SampleMetric>> {
-  const { changesToken, backfill } = cursor === null ? await createCursor(metric, sinceMs) : cursorSchema.parse(JSON.parse(cursor));
+export async function readSamplePage(
+  metric: SampleMetric,
+  { cursor, sinceMs }: SampleQuery,
+): Promise<SamplePage<SampleMetric>> {
+  const { changesToken, backfill } =
+    cursor === null ? await createCursor(metric, sinceMs) : cursorSchema.parse(JSON.parse(cursor));
 
   if (backfill) {
     const { records, pageToken } = await HealthConnect.readRecords(RECORD_TYPES[metric], {
       timeRangeFilter: createSinceFilter(backfill.sinceMs),
       pageToken: backfill.pageToken,
     });
-    const nextCursor: Cursor = { changesToken, backfill: pageToken ? { ...backfill, pageToken } : undefined };
+    const nextCursor: Cursor = {
+      changesToken,
+      backfill: pageToken ? { ...backfill, pageToken } : undefined,
+    };
     // The library's result type keeps only the fields that the three record types share.
     const samples = parseRecords(records as SampleRecord[]);
     return { samples, deletedIds: [], cursor: JSON.stringify(nextCursor), hasMore: true };
@@ -129,7 +151,9 @@ export async function readSamplePage(metric: SampleMetric, { cursor, sinceMs }: 
 }
 
 export async function listGlucoseOrigins(sinceMs: number): Promise<string[]> {
-  const records = await readAllRecords('BloodGlucose', { timeRangeFilter: createSinceFilter(sinceMs) });
+  const records = await readAllRecords('BloodGlucose', {
+    timeRangeFilter: createSinceFilter(sinceMs),
+  });
   const otherRecords = records.filter((record) => !isOwnRecord(record));
   return [...new Set(otherRecords.flatMap(({ metadata }) => metadata?.dataOrigin ?? []))];
 }
@@ -163,7 +187,12 @@ function createRecord(sample: WritableSample): HealthConnect.HealthConnectRecord
         mealType: HealthConnect.MealType.UNKNOWN,
       };
     case 'weight':
-      return { recordType: 'Weight', time, metadata, weight: { value: sample.weightKg, unit: 'kilograms' } };
+      return {
+        recordType: 'Weight',
+        time,
+        metadata,
+        weight: { value: sample.weightKg, unit: 'kilograms' },
+      };
     case 'bloodPressure':
       return {
         recordType: 'BloodPressure',
@@ -175,7 +204,12 @@ function createRecord(sample: WritableSample): HealthConnect.HealthConnectRecord
         measurementLocation: HealthConnect.BloodPressureMeasurementLocation.UNKNOWN,
       };
     case 'heartRate':
-      return { recordType: 'HeartRate', ...interval, metadata, samples: [{ time, beatsPerMinute: sample.bpm }] };
+      return {
+        recordType: 'HeartRate',
+        ...interval,
+        metadata,
+        samples: [{ time, beatsPerMinute: sample.bpm }],
+      };
   }
 }
 

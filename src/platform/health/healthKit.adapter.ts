@@ -1,12 +1,29 @@
 import * as HealthKit from '@kingstinct/react-native-healthkit';
 import { Linking } from 'react-native';
 
-import type { OutgoingSample, ReadMetric, SampleMetric, TotalMetric, WriteMetric } from '@/domain/health';
+import type {
+  OutgoingSample,
+  ReadMetric,
+  SampleMetric,
+  TotalMetric,
+  WriteMetric,
+} from '@/domain/health';
 import type { ErrorLogger, Unsubscribe } from '@/domain/state';
 import type { TimeRange } from '@/domain/time';
 
-import { deleteSample, QUANTITY_TYPES, querySamplePage, saveSample } from './healthKitSamples.adapter';
-import type { HealthAccess, HealthResult, HealthStore, SamplePage, SampleQuery } from './healthStore';
+import {
+  deleteSample,
+  QUANTITY_TYPES,
+  querySamplePage,
+  saveSample,
+} from './healthKitSamples.adapter';
+import type {
+  HealthAccess,
+  HealthResult,
+  HealthStore,
+  SamplePage,
+  SampleQuery,
+} from './healthStore';
 
 const HEALTH_APP_URL = 'x-apple-health://';
 
@@ -28,17 +45,22 @@ function listQuantityTypes<Metric extends ReadMetric | WriteMetric>(metrics: rea
 
 function createDateFilter({ startMs, endMs }: TimeRange): HealthKit.FilterForSamples {
   // strictStartDate counts a sample that spans midnight on one day only.
-  return { date: { startDate: new Date(startMs), endDate: new Date(endMs), strictStartDate: true } };
+  return {
+    date: { startDate: new Date(startMs), endDate: new Date(endMs), strictStartDate: true },
+  };
 }
 
 async function wasReadRequested(metric: ReadMetric): Promise<boolean> {
-  const status = await HealthKit.getRequestStatusForAuthorization({ toRead: listQuantityTypes([metric]) });
+  const status = await HealthKit.getRequestStatusForAuthorization({
+    toRead: listQuantityTypes([metric]),
+  });
   return status === HealthKit.AuthorizationRequestStatus.unnecessary;
 }
 
 function isWriteAuthorized(metric: WriteMetric): boolean {
   return listQuantityTypes([metric]).every(
-    (type) => HealthKit.authorizationStatusFor(type) === HealthKit.AuthorizationStatus.sharingAuthorized,
+    (type) =>
+      HealthKit.authorizationStatusFor(type) === HealthKit.AuthorizationStatus.sharingAuthorized,
   );
 }
 
@@ -56,7 +78,10 @@ async function runOperation<Value>(
 }
 
 /** A query before the authorization request crashes the app, so it is refused here. */
-async function runQuery<Value>(metric: ReadMetric, query: () => Promise<Value>): Promise<HealthResult<Value>> {
+async function runQuery<Value>(
+  metric: ReadMetric,
+  query: () => Promise<Value>,
+): Promise<HealthResult<Value>> {
   const result = await runOperation(query, () => wasReadRequested(metric));
   const isLocked = result.status === 'failed' && !(await HealthKit.isProtectedDataAvailableAsync());
   return isLocked ? { status: 'locked' } : result;
@@ -91,30 +116,39 @@ export class HealthKitStore implements HealthStore {
   }
 
   getReadAccess(metric: ReadMetric) {
-    return runOperation<HealthAccess>(async () => ((await wasReadRequested(metric)) ? 'undisclosed' : 'denied'));
+    return runOperation<HealthAccess>(async () =>
+      (await wasReadRequested(metric)) ? 'undisclosed' : 'denied',
+    );
   }
 
   getWriteAccess(metric: WriteMetric) {
-    return runOperation<HealthAccess>(async () => (isWriteAuthorized(metric) ? 'granted' : 'denied'));
+    return runOperation<HealthAccess>(async () =>
+      isWriteAuthorized(metric) ? 'granted' : 'denied',
+    );
   }
 
   readTotal(metric: TotalMetric, range: TimeRange) {
     return runQuery(metric, async () => {
-      const statistics = await HealthKit.queryStatisticsForQuantity(QUANTITY_TYPES[metric], ['cumulativeSum'], {
-        filter: createDateFilter(range),
-        unit: TOTAL_UNITS[metric],
-      });
+      const statistics = await HealthKit.queryStatisticsForQuantity(
+        QUANTITY_TYPES[metric],
+        ['cumulativeSum'],
+        {
+          filter: createDateFilter(range),
+          unit: TOTAL_UNITS[metric],
+        },
+      );
       return statistics.sumQuantity?.quantity ?? null;
     });
   }
 
   readHeartRateSummary(range: TimeRange) {
     return runQuery('heartRate', async () => {
-      const { averageQuantity, minimumQuantity, maximumQuantity } = await HealthKit.queryStatisticsForQuantity(
-        QUANTITY_TYPES.heartRate,
-        ['discreteAverage', 'discreteMin', 'discreteMax'],
-        { filter: createDateFilter(range), unit: 'count/min' },
-      );
+      const { averageQuantity, minimumQuantity, maximumQuantity } =
+        await HealthKit.queryStatisticsForQuantity(
+          QUANTITY_TYPES.heartRate,
+          ['discreteAverage', 'discreteMin', 'discreteMax'],
+          { filter: createDateFilter(range), unit: 'count/min' },
+        );
       if (!averageQuantity || !minimumQuantity || !maximumQuantity) return null;
       return {
         averageBpm: averageQuantity.quantity,
@@ -125,21 +159,32 @@ export class HealthKitStore implements HealthStore {
   }
 
   readSamples<Metric extends SampleMetric>(metric: Metric, query: SampleQuery) {
-    return runQuery(metric, async () => (await querySamplePage(metric, query)) as SamplePage<Metric>);
+    return runQuery(
+      metric,
+      async () => (await querySamplePage(metric, query)) as SamplePage<Metric>,
+    );
   }
 
   writeSample(sample: OutgoingSample) {
-    return runOperation(() => saveSample(sample), () => isWriteAuthorized(sample.metric));
+    return runOperation(
+      () => saveSample(sample),
+      () => isWriteAuthorized(sample.metric),
+    );
   }
 
   deleteSample(sample: OutgoingSample) {
-    return runOperation(() => deleteSample(sample), () => isWriteAuthorized(sample.metric));
+    return runOperation(
+      () => deleteSample(sample),
+      () => isWriteAuthorized(sample.metric),
+    );
   }
 
   listGlucoseSources(sinceMs: number) {
     return runQuery('glucose', async () => {
       const ownId = HealthKit.currentAppSource().bundleIdentifier;
-      const sources = await HealthKit.querySources(QUANTITY_TYPES.glucose, { date: { startDate: new Date(sinceMs) } });
+      const sources = await HealthKit.querySources(QUANTITY_TYPES.glucose, {
+        date: { startDate: new Date(sinceMs) },
+      });
       // Each source is a native proxy; toJSON returns its plain fields.
       return sources
         .map((source) => source.toJSON())
@@ -176,8 +221,13 @@ export class HealthKitStore implements HealthStore {
       this.glucoseObserver = null;
       await HealthKit.clearBackgroundTypes();
     } else if (!this.glucoseObserver && hasListeners && (await wasReadRequested('glucose'))) {
-      await HealthKit.configureBackgroundTypes([QUANTITY_TYPES.glucose], HealthKit.UpdateFrequency.immediate);
-      this.glucoseObserver = HealthKit.subscribeToChanges(QUANTITY_TYPES.glucose, () => this.notifyGlucoseListeners());
+      await HealthKit.configureBackgroundTypes(
+        [QUANTITY_TYPES.glucose],
+        HealthKit.UpdateFrequency.immediate,
+      );
+      this.glucoseObserver = HealthKit.subscribeToChanges(QUANTITY_TYPES.glucose, () =>
+        this.notifyGlucoseListeners(),
+      );
     }
   }
 

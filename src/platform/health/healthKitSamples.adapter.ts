@@ -41,7 +41,11 @@ const TRENDS_BY_LOOP_ARROW: Record<string, Trend> = {
 type SampleParser<Sample> = (sample: Sample) => HealthSample | null;
 
 function parseIdentity({ uuid, startDate, sourceRevision }: HealthKit.BaseSample) {
-  return { id: uuid, timeMs: startDate.getTime(), sourceId: sourceRevision.source.bundleIdentifier };
+  return {
+    id: uuid,
+    timeMs: startDate.getTime(),
+    sourceId: sourceRevision.source.bundleIdentifier,
+  };
 }
 
 function parseGlucose(sample: HealthKit.QuantitySample): HealthSample | null {
@@ -69,7 +73,9 @@ function parseBloodPressure(correlation: HealthKit.CorrelationSample): HealthSam
   const [systolic, diastolic] = PRESSURE_PARTS.map((part) =>
     correlation.objects.find(
       (object): object is HealthKit.QuantitySample =>
-        'quantityType' in object && object.quantityType === QUANTITY_TYPES[part] && object.unit === 'mmHg',
+        'quantityType' in object &&
+        object.quantityType === QUANTITY_TYPES[part] &&
+        object.unit === 'mmHg',
     ),
   );
   if (!systolic || !diastolic) return null;
@@ -83,12 +89,17 @@ function parseBloodPressure(correlation: HealthKit.CorrelationSample): HealthSam
 
 function createPage<Sample extends HealthKit.BaseSample>(
   samples: readonly Sample[],
-  { deletedSamples, newAnchor }: { deletedSamples: readonly HealthKit.DeletedSample[]; newAnchor: string },
+  {
+    deletedSamples,
+    newAnchor,
+  }: { deletedSamples: readonly HealthKit.DeletedSample[]; newAnchor: string },
   parseSample: SampleParser<Sample>,
 ): SamplePage<SampleMetric> {
   const ownId = HealthKit.currentAppSource().bundleIdentifier;
   return {
-    samples: samples.flatMap((sample) => parseSample(sample) ?? []).filter(({ sourceId }) => sourceId !== ownId),
+    samples: samples
+      .flatMap((sample) => parseSample(sample) ?? [])
+      .filter(({ sourceId }) => sourceId !== ownId),
     deletedIds: deletedSamples.map(({ uuid }) => uuid),
     cursor: newAnchor,
     hasMore: samples.length + deletedSamples.length >= PAGE_SIZE,
@@ -102,11 +113,17 @@ export async function querySamplePage(metric: SampleMetric, { cursor, sinceMs }:
     filter: { date: { startDate: new Date(sinceMs) } },
   };
   if (metric === 'bloodPressure') {
-    const response = await HealthKit.queryCorrelationSamplesWithAnchor(BLOOD_PRESSURE_TYPE, options);
+    const response = await HealthKit.queryCorrelationSamplesWithAnchor(
+      BLOOD_PRESSURE_TYPE,
+      options,
+    );
     return createPage(response.correlations, response, parseBloodPressure);
   }
   const unit = metric === 'glucose' ? 'mg/dL' : 'kg';
-  const response = await HealthKit.queryQuantitySamplesWithAnchor(QUANTITY_TYPES[metric], { ...options, unit });
+  const response = await HealthKit.queryQuantitySamplesWithAnchor(QUANTITY_TYPES[metric], {
+    ...options,
+    unit,
+  });
   return createPage(response.samples, response, metric === 'glucose' ? parseGlucose : parseWeight);
 }
 
@@ -128,11 +145,19 @@ function startSave(sample: OutgoingSample): Promise<object | undefined> {
   const { glucose, insulin, carbs, weight, heartRate } = QUANTITY_TYPES;
   switch (sample.metric) {
     case 'glucose':
-      return HealthKit.saveQuantitySample(glucose, 'mg/dL', sample.valueMmol * MGDL_PER_MMOL, date, date, metadata);
+      return HealthKit.saveQuantitySample(
+        glucose,
+        'mg/dL',
+        sample.valueMmol * MGDL_PER_MMOL,
+        date,
+        date,
+        metadata,
+      );
     case 'insulin':
       return HealthKit.saveQuantitySample(insulin, 'IU', sample.units, date, date, {
         ...metadata,
-        HKInsulinDeliveryReason: HealthKit.InsulinDeliveryReason[sample.isBasal ? 'basal' : 'bolus'],
+        HKInsulinDeliveryReason:
+          HealthKit.InsulinDeliveryReason[sample.isBasal ? 'basal' : 'bolus'],
       });
     case 'carbs':
       return HealthKit.saveQuantitySample(carbs, 'g', sample.carbsG, date, date, metadata);
@@ -160,9 +185,14 @@ export async function saveSample(sample: OutgoingSample): Promise<void> {
   }
 }
 
-async function deleteBySyncIdentifier(type: HealthKit.SampleTypeIdentifierWriteable, value: string) {
+async function deleteBySyncIdentifier(
+  type: HealthKit.SampleTypeIdentifierWriteable,
+  value: string,
+) {
   try {
-    await HealthKit.deleteObjects(type, { metadata: { withMetadataKey: 'HKSyncIdentifier', value } });
+    await HealthKit.deleteObjects(type, {
+      metadata: { withMetadataKey: 'HKSyncIdentifier', value },
+    });
   } catch (error) {
     if (!NO_DATA_ERROR_PATTERN.test(String(error))) throw error;
   }

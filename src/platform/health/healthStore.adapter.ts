@@ -6,9 +6,11 @@ import type { HealthStore } from './healthStore';
 /* eslint-disable @typescript-eslint/no-require-imports -- Each library loads its native module on import. */
 export function createNativeHealthStore({ logError }: CoreAdapters): HealthStore {
   if (Platform.OS === 'ios') {
-    const { HealthKitStore } = require('./healthKit.adapter') as typeof import('./healthKit.adapter');
+    const { HealthKitStore } =
+      require('./healthKit.adapter') as typeof import('./healthKit.adapter');
     return new HealthKitStore(logError);
   }
-  const { HealthConnectStore } = require('./healthConnect.adapter') as typeof import('./healthConnect.adapter');
+  const { HealthConnectStore } =
+    require('./healthConnect.adapter') as typeof import('./healthConnect.adapter');
   return new HealthConnectStore(logError);
 }

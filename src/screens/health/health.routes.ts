@@ -1,5 +1,7 @@
 import type { RouteTable } from '@/navigation/routeTable';
 
-export type HealthRouteParams = Record<never, undefined>;
+import { HealthScreen } from './Health.screen';
 
-export const healthRoutes: RouteTable<HealthRouteParams> = {};
+export type HealthRouteParams = { Health: undefined };
+
+export const healthRoutes: RouteTable<HealthRouteParams> = { Health: HealthScreen };

@@ -1,5 +1,7 @@
 import type { RouteTable } from '@/navigation/routeTable';
 
-export type PrivacyRouteParams = Record<never, undefined>;
+import { PrivacyScreen } from './Privacy.screen';
 
-export const privacyRoutes: RouteTable<PrivacyRouteParams> = {};
+export type PrivacyRouteParams = { Privacy: undefined };
+
+export const privacyRoutes: RouteTable<PrivacyRouteParams> = { Privacy: PrivacyScreen };

@@ -1,5 +1,7 @@
 import type { RouteTable } from '@/navigation/routeTable';
 
-export type RemindersRouteParams = Record<never, undefined>;
+import { RemindersScreen } from './Reminders.screen';
 
-export const remindersRoutes: RouteTable<RemindersRouteParams> = {};
+export type RemindersRouteParams = { Reminders: undefined };
+
+export const remindersRoutes: RouteTable<RemindersRouteParams> = { Reminders: RemindersScreen };

@@ -13,7 +13,11 @@ const MAX_READ_DAY_COUNT = 30;
 /** A watch can deliver its samples days late. */
 const REREAD_DAY_COUNT = 2;
 
-const DAY_FIELDS = { steps: 'steps', activityMinutes: 'activityMinutes', heartRate: 'averageBpm' } as const;
+const DAY_FIELDS = {
+  steps: 'steps',
+  activityMinutes: 'activityMinutes',
+  heartRate: 'averageBpm',
+} as const;
 
 type HistoryMetric = keyof typeof DAY_FIELDS;
 
@@ -28,7 +32,10 @@ export class DailyHistory {
 
   constructor(private readonly context: ServiceContext) {
     this.document = context.repository.openDocument(HEALTH_HISTORY_DOCUMENT);
-    this.days = { getState: () => this.document.getState().days, subscribe: this.document.subscribe };
+    this.days = {
+      getState: () => this.document.getState().days,
+      subscribe: this.document.subscribe,
+    };
   }
 
   /** A metric that `summary` could not read keeps its stored days. */
@@ -55,19 +62,33 @@ export class DailyHistory {
     if (this.context.profile.state.getState()) this.storeValues(metric, valuesByDay, todayIndex);
   }
 
-  private async readDayValue(metric: HistoryMetric, dayIndex: number): Promise<HealthResult<number | null>> {
+  private async readDayValue(
+    metric: HistoryMetric,
+    dayIndex: number,
+  ): Promise<HealthResult<number | null>> {
     const { healthStore, clock } = this.context.adapters;
     const range = getDayRange(dayIndex, clock);
     if (metric !== 'heartRate') return healthStore.readTotal(metric, range);
     const result = await healthStore.readHeartRateSummary(range);
-    return result.status === 'ok' ? { status: 'ok', value: result.value?.averageBpm ?? null } : result;
+    return result.status === 'ok'
+      ? { status: 'ok', value: result.value?.averageBpm ?? null }
+      : result;
   }
 
-  private storeValues(metric: HistoryMetric, valuesByDay: Map<number, number | null>, todayIndex: number): void {
+  private storeValues(
+    metric: HistoryMetric,
+    valuesByDay: Map<number, number | null>,
+    todayIndex: number,
+  ): void {
     const history = this.document.getState();
     const daysByIndex = new Map(history.days.map((day) => [day.dayIndex, day]));
     for (const [dayIndex, value] of valuesByDay) {
-      const day = daysByIndex.get(dayIndex) ?? { dayIndex, steps: null, activityMinutes: null, averageBpm: null };
+      const day = daysByIndex.get(dayIndex) ?? {
+        dayIndex,
+        steps: null,
+        activityMinutes: null,
+        averageBpm: null,
+      };
       daysByIndex.set(dayIndex, { ...day, [DAY_FIELDS[metric]]: value });
     }
     const nextHistory = {

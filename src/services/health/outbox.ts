@@ -33,9 +33,15 @@ export class Outbox {
     if (!isUserEdit) return false;
     const newItems = [...this.createItems('delete', removed), ...this.createItems('write', saved)];
     if (newItems.length === 0) return false;
-    const itemsByKey = new Map([...this.items.getState(), ...newItems].map((item) => [getItemKey(item), item]));
+    const itemsByKey = new Map(
+      [...this.items.getState(), ...newItems].map((item) => [getItemKey(item), item]),
+    );
     this.document.setState([...itemsByKey.values()].slice(-MAX_ITEM_COUNT));
     return true;
+  }
+
+  discardAll(): void {
+    this.removeItems(() => true);
   }
 
   discardMetric(metric: WriteMetric): void {
@@ -50,7 +56,9 @@ export class Outbox {
     for (const item of this.items.getState()) {
       const { action, sample } = item;
       if (blockedMetrics.has(sample.metric) || !this.isMetricEnabled(sample.metric)) continue;
-      const result = await (action === 'write' ? healthStore.writeSample(sample) : healthStore.deleteSample(sample));
+      const result = await (action === 'write'
+        ? healthStore.writeSample(sample)
+        : healthStore.deleteSample(sample));
       if (result.status === 'ok') sentTexts.add(JSON.stringify(item));
       else if (result.status === 'failed') logError(`${action} health sample`, result.error);
       else blockedMetrics.add(sample.metric);

@@ -1,6 +1,10 @@
 import type { Entry } from '@/domain/entries';
 import type { ImportMetric } from '@/domain/health';
-import { createHealthEntry, HEALTH_ENTRY_ID_PREFIX, isUneditedHealthEntry } from '@/domain/healthEntries';
+import {
+  createHealthEntry,
+  HEALTH_ENTRY_ID_PREFIX,
+  isUneditedHealthEntry,
+} from '@/domain/healthEntries';
 import type { MetricStatus } from '@/domain/healthSummary';
 import { DAY_MS } from '@/domain/time';
 import type { SamplePage } from '@/platform/health/healthStore';
@@ -34,7 +38,8 @@ export class SampleImporter {
       this.applyPage(page);
       // A refused HealthKit read looks like an empty page. Its anchor could skip the samples that
       // become readable later, so the first cursor is stored only with the first sample.
-      if (page.samples.length > 0 || metric in this.cursors.getState()) this.storeCursor(metric, cursor);
+      if (page.samples.length > 0 || metric in this.cursors.getState())
+        this.storeCursor(metric, cursor);
       if (!page.hasMore) return 'ok';
     }
   }
@@ -80,7 +85,8 @@ export class SampleImporter {
   private findKnownEntries(ids: ReadonlySet<string>): { entries: Entry[]; hiddenIds: string[] } {
     if (ids.size === 0) return { entries: [], hiddenIds: [] };
     const { entries } = this.context.repository;
-    const containsId = (text: string) => text.match(HEALTH_ENTRY_ID_PATTERN)?.some((id) => ids.has(id)) ?? false;
+    const containsId = (text: string) =>
+      text.match(HEALTH_ENTRY_ID_PATTERN)?.some((id) => ids.has(id)) ?? false;
     const days = entries
       .listUtcDays()
       .filter((dayIndex) => entries.testUtcDayText(dayIndex, containsId))

@@ -21,7 +21,17 @@ export class SummaryReader {
     private readonly isMetricEnabled: (metric: SummaryMetric) => boolean,
   ) {
     const dayIndex = context.time.todayIndex.getState();
-    this.state = new WritableState<HealthSummary>({ dayIndex, steps: OFF, activityMinutes: OFF, activeEnergy: OFF, restingEnergy: OFF, heartRate: OFF }, context.adapters.logError);
+    this.state = new WritableState<HealthSummary>(
+      {
+        dayIndex,
+        steps: OFF,
+        activityMinutes: OFF,
+        activeEnergy: OFF,
+        restingEnergy: OFF,
+        heartRate: OFF,
+      },
+      context.adapters.logError,
+    );
   }
 
   async readSummary(): Promise<void> {
@@ -32,16 +42,27 @@ export class SummaryReader {
     const today = { startMs, endMs: Math.max(clock.getTimeMs(), startMs + 1) };
     const previous = this.publishLoadingStates(dayIndex);
     const readTotal = (metric: TotalMetric) =>
-      this.readMetric(metric, today, previous[metric], (range) => healthStore.readTotal(metric, range));
+      this.readMetric(metric, today, previous[metric], (range) =>
+        healthStore.readTotal(metric, range),
+      );
 
     const [steps, activityMinutes, activeEnergy, restingEnergy, heartRate] = await Promise.all([
       readTotal('steps'),
       readTotal('activityMinutes'),
       readTotal('activeEnergy'),
       readTotal('restingEnergy'),
-      this.readMetric('heartRate', today, previous.heartRate, (range) => healthStore.readHeartRateSummary(range)),
+      this.readMetric('heartRate', today, previous.heartRate, (range) =>
+        healthStore.readHeartRateSummary(range),
+      ),
     ]);
-    this.state.setState({ dayIndex, steps, activityMinutes, activeEnergy, restingEnergy, heartRate });
+    this.state.setState({
+      dayIndex,
+      steps,
+      activityMinutes,
+      activeEnergy,
+      restingEnergy,
+      heartRate,
+    });
   }
 
   /** Replaces the figures of another day, and each metric that has just been switched on. */
@@ -67,7 +88,9 @@ export class SummaryReader {
     switch (result.status) {
       case 'ok':
         if (result.value !== null) return result;
-        return (await this.isSilent(metric, today.endMs, readRange)) ? { status: 'silent' } : result;
+        return (await this.isSilent(metric, today.endMs, readRange))
+          ? { status: 'silent' }
+          : result;
       case 'denied':
         return { status: 'denied' };
       case 'unavailable':
@@ -80,7 +103,11 @@ export class SummaryReader {
     }
   }
 
-  private async isSilent(metric: SummaryMetric, endMs: number, readRange: RangeReader<unknown>): Promise<boolean> {
+  private async isSilent(
+    metric: SummaryMetric,
+    endMs: number,
+    readRange: RangeReader<unknown>,
+  ): Promise<boolean> {
     const access = await this.context.adapters.healthStore.getReadAccess(metric);
     if (access.status !== 'ok' || access.value !== 'undisclosed') return false;
     const week = await readRange({ startMs: endMs - SILENCE_DURATION_MS, endMs });

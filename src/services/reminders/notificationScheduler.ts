@@ -12,7 +12,9 @@ export class NotificationScheduler {
   /** Resolves to the notifications that could not be scheduled; the next call retries them. */
   async applyPlan(plan: readonly PlannedNotification[]): Promise<PlannedNotification[]> {
     const { notifications, logError } = this.adapters;
-    const pendingIds = new Set((await notifications.listScheduledIds()).filter((id) => id.startsWith(REMINDER_ID_PREFIX)));
+    const pendingIds = new Set(
+      (await notifications.listScheduledIds()).filter((id) => id.startsWith(REMINDER_ID_PREFIX)),
+    );
     // Cancellations go first, so that the number of pending notifications never exceeds the plan's.
     const plannedIds = new Set(plan.map(({ notification }) => notification.id));
     for (const id of new Set([...pendingIds, ...this.appliedTexts.keys()])) {
@@ -39,7 +41,8 @@ export class NotificationScheduler {
     const text = JSON.stringify(planned);
     const appliedText = this.appliedTexts.get(notification.id);
     if (timeMs > clock.getTimeMs()) {
-      if (!isPending || appliedText !== text) await notifications.scheduleNotification(notification, timeMs);
+      if (!isPending || appliedText !== text)
+        await notifications.scheduleNotification(notification, timeMs);
     } else if (isPending && appliedText !== undefined && appliedText !== text) {
       // Its time was changed to the past. An unchanged one stays, because Android can deliver late.
       await notifications.cancelNotification(notification.id);

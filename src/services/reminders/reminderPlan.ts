@@ -8,7 +8,13 @@ import {
   type Reminder,
   type ReminderTarget,
 } from '@/domain/reminders';
-import { compareByTime, createZonedTime, getLocalDayIndex, MINUTE_MS, type TimeZone } from '@/domain/time';
+import {
+  compareByTime,
+  createZonedTime,
+  getLocalDayIndex,
+  MINUTE_MS,
+  type TimeZone,
+} from '@/domain/time';
 import type { LocalNotification } from '@/platform/notifications/notifications';
 import type { Recheck } from '@/storage/reminderDocuments';
 
@@ -44,7 +50,12 @@ export interface ReminderPlan {
   horizonMs: number | null;
 }
 
-function createNotification(key: string, title: string, body: string, target?: ReminderTarget): LocalNotification {
+function createNotification(
+  key: string,
+  title: string,
+  body: string,
+  target?: ReminderTarget,
+): LocalNotification {
   const data: Record<string, string> = {};
   if (target) {
     const { kind, medicationId, context } = target;
@@ -53,12 +64,24 @@ function createNotification(key: string, title: string, body: string, target?: R
   return { id: REMINDER_ID_PREFIX + key, channel: 'reminder', title, body, data };
 }
 
-function planOccurrence({ reminder, dayIndex, timeMs }: Occurrence, formatter: Formatter): PlannedNotification {
+function planOccurrence(
+  { reminder, dayIndex, timeMs }: Occurrence,
+  formatter: Formatter,
+): PlannedNotification {
   const body = `Your ${formatter.formatMinuteOfDay(reminder.minutes)} reminder. Tap to log it.`;
-  return { timeMs, notification: createNotification(`${reminder.id}:${dayIndex}`, reminder.name, body, reminder) };
+  return {
+    timeMs,
+    notification: createNotification(`${reminder.id}:${dayIndex}`, reminder.name, body, reminder),
+  };
 }
 
-function planDailyReminders({ reminders, entries, nowMs, timeZone, formatter }: PlanInput): ReminderPlan {
+function planDailyReminders({
+  reminders,
+  entries,
+  nowMs,
+  timeZone,
+  formatter,
+}: PlanInput): ReminderPlan {
   const dailyReminders = reminders.filter(({ kind }) => kind !== 'afterMeal');
   const enabledCount = dailyReminders.filter(({ isEnabled }) => isEnabled).length;
   if (enabledCount === 0) return { notifications: [], horizonMs: null };
@@ -78,7 +101,11 @@ function planDailyReminders({ reminders, entries, nowMs, timeZone, formatter }: 
     .map((occurrence) => planOccurrence(occurrence, formatter));
 
   const horizonMs = notifications.at(-1)?.timeMs ?? nowMs;
-  const pauseNotice = createNotification('paused', 'Reminders have paused', 'Open Evenday to keep them coming.');
+  const pauseNotice = createNotification(
+    'paused',
+    'Reminders have paused',
+    'Open Evenday to keep them coming.',
+  );
   notifications.push({ timeMs: horizonMs + MINUTE_MS, notification: pauseNotice });
   return { notifications, horizonMs };
 }
@@ -86,23 +113,33 @@ function planDailyReminders({ reminders, entries, nowMs, timeZone, formatter }: 
 /** Follows the latest meal. A reading in the second half of the delay, or later, completes it. */
 function planAfterMealReminder({ reminders, entries }: PlanInput): PlannedNotification[] {
   const reminder = reminders.find(({ kind, isEnabled }) => kind === 'afterMeal' && isEnabled);
-  const meal = filterEntries(entries, 'meal').findLast(({ source, isLowTreatment }) => source === 'manual' && !isLowTreatment);
+  const meal = filterEntries(entries, 'meal').findLast(
+    ({ source, isLowTreatment }) => source === 'manual' && !isLowTreatment,
+  );
   if (!reminder || !meal) return [];
   const delayMs = reminder.minutes * MINUTE_MS;
-  if (filterEntries(entries, 'glucose').some(({ timeMs }) => timeMs >= meal.timeMs + delayMs / 2)) return [];
+  if (filterEntries(entries, 'glucose').some(({ timeMs }) => timeMs >= meal.timeMs + delayMs / 2))
+    return [];
   const body = `It is ${formatDuration(delayMs)} since your meal. Tap to log a reading.`;
   const notification = createNotification(`meal:${meal.id}`, reminder.name, body, reminder);
   return [{ timeMs: meal.timeMs + delayMs, notification }];
 }
 
 /** The latest request whose treatment still exists, unless a later reading is no longer low. */
-export function findActiveRecheck({ rechecks, entries, target }: Pick<PlanInput, 'rechecks' | 'entries' | 'target'>): Recheck | undefined {
+export function findActiveRecheck({
+  rechecks,
+  entries,
+  target,
+}: Pick<PlanInput, 'rechecks' | 'entries' | 'target'>): Recheck | undefined {
   const findTreatment = ({ entryId }: Recheck) => entries.find(({ id }) => id === entryId);
   const recheck = rechecks.findLast(findTreatment);
   const treatment = recheck && findTreatment(recheck);
   if (!treatment) return undefined;
   const reading = filterEntries(entries, 'glucose').at(-1);
-  const hasRecovered = reading && reading.timeMs >= treatment.timeMs && !isLowRange(classifyGlucose(reading.glucose, target));
+  const hasRecovered =
+    reading &&
+    reading.timeMs >= treatment.timeMs &&
+    !isLowRange(classifyGlucose(reading.glucose, target));
   return hasRecovered ? undefined : recheck;
 }
 
@@ -115,7 +152,12 @@ function planRecheck(input: PlanInput): PlannedNotification[] {
     `It is ${formatDuration(RECHECK_DELAY_MS)} since you treated a low. Tap to log a reading.`,
     { kind: 'glucose', medicationId: null, context: null },
   );
-  return [{ timeMs: recheck.requestedAtMs + RECHECK_DELAY_MS, notification: { ...notification, channel: 'recheck' } }];
+  return [
+    {
+      timeMs: recheck.requestedAtMs + RECHECK_DELAY_MS,
+      notification: { ...notification, channel: 'recheck' },
+    },
+  ];
 }
 
 /** Derives every reminder from the stored state, so a restart, an edit and an undo need no log. */
