@@ -142,7 +142,7 @@ export class FakeHealthStore implements HealthStore {
   async readSamples<Metric extends SampleMetric>(metric: Metric, { cursor, sinceMs }: SampleQuery) {
     const startIndex = Number(cursor ?? 0);
     const endIndex = Math.min(startIndex + this.pageSize, this.changes.length);
-    const page: SamplePage<Metric> = {
+    const page: SamplePage<SampleMetric> = {
       samples: [],
       deletedIds: [],
       cursor: String(endIndex),
@@ -151,10 +151,10 @@ export class FakeHealthStore implements HealthStore {
     for (const { sample, isDeletion } of this.changes.slice(startIndex, endIndex)) {
       if (sample.metric !== metric) continue;
       if (isDeletion) page.deletedIds.push(sample.id);
-      else if (sample.timeMs >= sinceMs) page.samples.push(sample as HealthSample<Metric>);
+      else if (sample.timeMs >= sinceMs) page.samples.push(sample);
     }
     const emptyPage = { samples: [], deletedIds: [], cursor: String(startIndex), hasMore: false };
-    return this.respondToRead(metric, page, emptyPage);
+    return this.respondToRead(metric, page as SamplePage<Metric>, emptyPage);
   }
 
   async writeSample(sample: OutgoingSample) {

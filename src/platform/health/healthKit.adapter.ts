@@ -35,12 +35,14 @@ const TOTAL_UNITS = {
 } as const;
 
 // Authorization covers the two quantities of a blood pressure, never the correlation itself.
-function listQuantityTypes<Metric extends ReadMetric | WriteMetric>(metrics: readonly Metric[]) {
-  return metrics.flatMap((metric) =>
-    metric === 'bloodPressure'
-      ? [QUANTITY_TYPES.systolic, QUANTITY_TYPES.diastolic]
-      : [QUANTITY_TYPES[metric as Exclude<Metric, 'bloodPressure'>]],
-  );
+const PRESSURE_TYPES = [QUANTITY_TYPES.systolic, QUANTITY_TYPES.diastolic];
+
+function listReadTypes(metric: ReadMetric): HealthKit.QuantityTypeIdentifier[] {
+  return metric === 'bloodPressure' ? PRESSURE_TYPES : [QUANTITY_TYPES[metric]];
+}
+
+function listWriteTypes(metric: WriteMetric): HealthKit.QuantityTypeIdentifierWriteable[] {
+  return metric === 'bloodPressure' ? PRESSURE_TYPES : [QUANTITY_TYPES[metric]];
 }
 
 function createDateFilter({ startMs, endMs }: TimeRange): HealthKit.FilterForSamples {
@@ -52,13 +54,13 @@ function createDateFilter({ startMs, endMs }: TimeRange): HealthKit.FilterForSam
 
 async function wasReadRequested(metric: ReadMetric): Promise<boolean> {
   const status = await HealthKit.getRequestStatusForAuthorization({
-    toRead: listQuantityTypes([metric]),
+    toRead: listReadTypes(metric),
   });
   return status === HealthKit.AuthorizationRequestStatus.unnecessary;
 }
 
 function isWriteAuthorized(metric: WriteMetric): boolean {
-  return listQuantityTypes([metric]).every(
+  return listWriteTypes(metric).every(
     (type) =>
       HealthKit.authorizationStatusFor(type) === HealthKit.AuthorizationStatus.sharingAuthorized,
   );
@@ -104,14 +106,14 @@ export class HealthKitStore implements HealthStore {
 
   requestReadAccess(metrics: readonly ReadMetric[]) {
     return runOperation(async () => {
-      await HealthKit.requestAuthorization({ toRead: listQuantityTypes(metrics) });
+      await HealthKit.requestAuthorization({ toRead: metrics.flatMap(listReadTypes) });
       this.queueObserverUpdate();
     });
   }
 
   requestWriteAccess(metrics: readonly WriteMetric[]) {
     return runOperation(async () => {
-      await HealthKit.requestAuthorization({ toShare: listQuantityTypes(metrics) });
+      await HealthKit.requestAuthorization({ toShare: metrics.flatMap(listWriteTypes) });
     });
   }
 
