@@ -1,6 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { getDiaryRow, jumpToDate, searchDiary, swipeRow } from '../support/diaryPage';
+import { dragRow, getDiaryRow, jumpToDate, searchDiary, swipeRow } from '../support/diaryPage';
 import { openApp, type OpenAppOptions, openTab } from '../support/openApp';
 
 async function openDiary(page: Page, scenario: OpenAppOptions['scenario']) {
@@ -31,6 +31,18 @@ test('a row can be tapped after a cancelled swipe', async ({ page }) => {
   await page.getByRole('button', { name: 'Cancel' }).click();
 
   await row.click();
+
+  await expect(page.getByRole('dialog', { name: 'Edit entry' })).toBeVisible();
+});
+
+test('a row can be tapped after a drag that is too short for a swipe', async ({ page }) => {
+  await openDiary(page, 'sparse');
+  const row = getDiaryRow(page, 'Porridge, 48 g');
+  await dragRow(page, row, -25);
+  await page.mouse.up();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await row.click({ delay: 300 });
 
   await expect(page.getByRole('dialog', { name: 'Edit entry' })).toBeVisible();
 });

@@ -30,14 +30,14 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }) {
   const target = getTargetRange(useProfile());
   const confirmDeletion = useDeleteEntry();
   // The touch that ends a swipe must not also count as a tap.
-  const hasDraggedRef = useRef(false);
+  const isDraggingRef = useRef(false);
 
   const { title, detail, value, unit } = describeEntry(entry, formatter);
   const { icon, tone } = getEntryAppearance(entry);
   const range = entry.type === 'glucose' ? classifyGlucose(entry.glucose, target) : undefined;
   const outOfTargetRange = range === 'inRange' ? undefined : range;
 
-  const editEntry = () => !hasDraggedRef.current && openEntrySheet({ mode: 'edit', entry });
+  const editEntry = () => !isDraggingRef.current && openEntrySheet({ mode: 'edit', entry });
   const repeatEntry = () => openEntrySheet({ mode: 'repeat', entry });
   const deleteEntry = () => void confirmDeletion(entry);
 
@@ -50,7 +50,7 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }) {
     <SwipeActions
       onRepeat={repeatEntry}
       onDelete={deleteEntry}
-      onDragStart={() => (hasDraggedRef.current = true)}
+      onDragChange={(isDragging) => (isDraggingRef.current = isDragging)}
     >
       <RowContent
         icon={icon}
@@ -69,7 +69,6 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }) {
         accessibilityHint="Opens this entry for editing"
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={performAccessibilityAction}
-        onPressIn={() => (hasDraggedRef.current = false)}
         onPress={editEntry}
       />
     </SwipeActions>

@@ -33,12 +33,12 @@ const renderDeleteLabel = () => <ActionLabel icon={Trash} tone="danger" label="D
 interface SwipeActionsProps {
   onRepeat: () => void;
   onDelete: () => void;
-  onDragStart: () => void;
+  onDragChange: (isDragging: boolean) => void;
   children: ReactNode;
 }
 
 /** A completed swipe starts its action and closes the row, so a recycled row is never open. */
-export function SwipeActions({ onRepeat, onDelete, onDragStart, children }: SwipeActionsProps) {
+export function SwipeActions({ onRepeat, onDelete, onDragChange, children }: SwipeActionsProps) {
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   function completeSwipe(direction: SwipeDirection) {
@@ -56,7 +56,8 @@ export function SwipeActions({ onRepeat, onDelete, onDragStart, children }: Swip
       dragOffsetFromRightEdge={ACTIVATION_OFFSET}
       renderLeftActions={renderRepeatLabel}
       renderRightActions={renderDeleteLabel}
-      onSwipeableOpenStartDrag={onDragStart}
+      onSwipeableOpenStartDrag={() => onDragChange(true)}
+      onSwipeableClose={() => onDragChange(false)}
       onSwipeableWillOpen={completeSwipe}
     >
       <View className="bg-surface">{children}</View>
