@@ -1,3 +1,9 @@
+import { Button } from '@/components';
+import { useAppNavigation } from '@/navigation/navigation';
+
 export function ImportHistoryButton() {
-  return null;
+  const navigation = useAppNavigation();
+  return (
+    <Button variant="ghost" label="Import history" onPress={() => navigation.navigate('Import')} />
+  );
 }

@@ -1,3 +1,13 @@
+import { Button } from '@/components';
+import { useAppNavigation } from '@/navigation/navigation';
+
 export function OnboardingRestoreButton() {
-  return null;
+  const navigation = useAppNavigation();
+  return (
+    <Button
+      variant="ghost"
+      label="Restore from backup"
+      onPress={() => navigation.navigate('Restore')}
+    />
+  );
 }

@@ -1,0 +1,36 @@
+import type { DoseKind, EntryValues, GlucoseContext } from '@/domain/entries';
+import type { GlucoseValue } from '@/domain/glucose';
+
+// Other apps' files have no links to Evenday's lists of insulins and foods.
+
+export function createDoseValues(units: number, kind: DoseKind): EntryValues<'insulin'> {
+  return {
+    type: 'insulin',
+    units,
+    kind,
+    insulinId: null,
+    insulinName: null,
+    insulinKind: null,
+    mealId: null,
+  };
+}
+
+export function createMealValues(carbsG: number, foodName = ''): EntryValues<'meal'> {
+  return {
+    type: 'meal',
+    carbsG,
+    kcal: null,
+    proteinG: null,
+    fatG: null,
+    foodId: null,
+    foodName: foodName || null,
+    isLowTreatment: false,
+  };
+}
+
+export function createMeterValues(
+  glucose: GlucoseValue,
+  context: GlucoseContext | null = null,
+): EntryValues<'glucose'> {
+  return { type: 'glucose', glucose, context };
+}

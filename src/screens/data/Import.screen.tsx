@@ -1,0 +1,81 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Download from 'lucide-react-native/icons/download';
+
+import { Button } from '@/components';
+import { showTab, useAppNavigation } from '@/navigation/navigation';
+import { useServices } from '@/stores/ServicesContext';
+import { useFormatter } from '@/stores/useFormatter';
+import { useServiceState } from '@/stores/useServiceState';
+
+import { DateOrderChoice } from './components/DateOrderChoice';
+import { HeadlineCard } from './components/HeadlineCard';
+import { ImportPreview } from './components/ImportPreview';
+import { ImportSources } from './components/ImportSources';
+import { PastImports } from './components/PastImports';
+import { TaskScreen } from './components/TaskScreen';
+import { describeCounts, formatPeriod } from './formatting';
+import { useImportFlow } from './hooks/useImportFlow';
+
+function FinishButton() {
+  const navigation = useAppNavigation();
+  const isOnboarding = useServiceState(useServices().profile.state) === null;
+  return isOnboarding ? (
+    <Button label="Continue" onPress={() => navigation.goBack()} />
+  ) : (
+    <Button label="See Insights" onPress={() => showTab('Insights')} />
+  );
+}
+
+export function ImportScreen() {
+  const formatter = useFormatter();
+  const { task, step, chooseFile, previewFile, applyImport, undoImport } = useImportFlow();
+
+  const footer =
+    step.name === 'start' ? (
+      <Button label="Choose a file" onPress={chooseFile} />
+    ) : (
+      <>
+        {step.name === 'preview' && step.plan.days.length > 0 && (
+          <Button label="Import" onPress={() => applyImport(step.plan)} />
+        )}
+        {step.name === 'done' && <FinishButton />}
+        <Button variant="ghost" label="Choose another file" onPress={chooseFile} />
+      </>
+    );
+
+  return (
+    <TaskScreen title="Import history" task={task} footer={footer}>
+      {step.name === 'start' && (
+        <>
+          {!task.notice && (
+            <HeadlineCard
+              icon={Download}
+              title="Bring your history with you"
+              message="You see what will be added before anything changes, and you can undo it later."
+            />
+          )}
+          <PastImports onUndo={undoImport} />
+          <ImportSources />
+        </>
+      )}
+      {step.name === 'dateOrder' && (
+        <DateOrderChoice
+          question={step.question}
+          onChoose={(order) => previewFile(step.file, order)}
+        />
+      )}
+      {step.name === 'preview' && <ImportPreview plan={step.plan} fileName={step.fileName} />}
+      {step.name === 'done' && (
+        <>
+          <HeadlineCard
+            icon={CircleCheck}
+            tone="inRange"
+            title="Import complete"
+            message={`Added ${describeCounts(step.plan.newCounts, formatter)}, ${formatPeriod(step.plan, formatter)}.`}
+          />
+          <PastImports onUndo={undoImport} />
+        </>
+      )}
+    </TaskScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import { SettingsGroup, SettingsLinkRow, Text } from '@/components';
+import type { ImportRecord } from '@/domain/imports';
+import { useServices } from '@/stores/ServicesContext';
+import { useFormatter } from '@/stores/useFormatter';
+import { useServiceState } from '@/stores/useServiceState';
+
+import { formatPeriod } from '../formatting';
+
+export function PastImports({ onUndo }: { onUndo: (record: ImportRecord) => void }) {
+  const history = useServiceState(useServices().fileImport.history);
+  const formatter = useFormatter();
+  if (history.length === 0) return null;
+  return (
+    <SettingsGroup title="Your imports">
+      {[...history].reverse().map((record) => {
+        const period = formatPeriod(record, formatter);
+        const description = record.isComplete ? period : `Incomplete · ${period}`;
+        return (
+          <SettingsLinkRow
+            key={record.id}
+            title={record.name}
+            description={description}
+            descriptionTone={record.isComplete ? undefined : 'high'}
+            accessibilityLabel={`Undo ${record.name}, ${description}`}
+            accessory={
+              <Text variant="label" tone="link">
+                Undo
+              </Text>
+            }
+            onPress={() => onUndo(record)}
+          />
+        );
+      })}
+    </SettingsGroup>
+  );
+}
