@@ -51,6 +51,7 @@ export function calculateIntake(entries: readonly Entry[]) {
       (dose) => (dose.kind === 'basal' ? dose.units : null),
       calculateSum,
     ),
+    insulinUnits: aggregateByDay(doses, (dose) => dose.units, calculateSum),
     carbsG: aggregateByDay(meals, (meal) => meal.carbsG, calculateSum),
     kcal: aggregateByDay(meals, (meal) => meal.kcal, calculateSum),
     proteinG: aggregateByDay(meals, (meal) => meal.proteinG, calculateSum),

@@ -1,0 +1,36 @@
+import { ChartCard } from '@/components';
+import { formatCount } from '@/domain/formatter';
+import { formatRatio } from '@/domain/statistics/descriptions';
+import { type BlockRatio, MIN_PAIR_COUNT } from '@/domain/statistics/ratio';
+import { MEAL_BLOCK_LABELS } from '@/domain/time';
+import { useAppNavigation } from '@/navigation/navigation';
+import { useFormatter } from '@/stores/useFormatter';
+
+import { FigureList, FigureRow } from './FigureRow';
+
+export function describePairCount({ pairs }: BlockRatio): string {
+  return pairs.length < MIN_PAIR_COUNT
+    ? `${pairs.length} of ${MIN_PAIR_COUNT} meals with a bolus`
+    : `${formatCount(pairs.length, 'meal')} with a bolus`;
+}
+
+export function RatioCard({ ratios }: { ratios: readonly BlockRatio[] }) {
+  const navigation = useAppNavigation();
+  const formatter = useFormatter();
+  return (
+    <ChartCard title="Insulin to carbs" caption="As logged">
+      <FigureList>
+        {ratios.map((ratio) => (
+          <FigureRow
+            key={ratio.block}
+            label={MEAL_BLOCK_LABELS[ratio.block]}
+            explanation={describePairCount(ratio)}
+            value={formatRatio(ratio, formatter)}
+            isPlaceholder={ratio.gramsPerUnit === null}
+            onPress={() => navigation.navigate('RatioDetail', { block: ratio.block })}
+          />
+        ))}
+      </FigureList>
+    </ChartCard>
+  );
+}

@@ -1,0 +1,80 @@
+import type { Page } from '@playwright/test';
+
+import type { ScenarioName } from '../../dev/scenarios/scenarios';
+import { defineScreenshot } from '../support/defineScreenshot';
+import { openTab } from '../support/openApp';
+
+const ALL_AMOUNTS: ScenarioName[] = ['type1', 'sparse', 'empty'];
+
+async function openDetail(page: Page, buttonName: RegExp) {
+  await openTab(page, 'Insights');
+  await page.getByRole('button', { name: buttonName }).first().click();
+}
+
+/** Opens a screen that only full data links to, then removes all but the last `dayCount` days. */
+async function keepLastDays(page: Page, dayCount: number) {
+  await page.evaluate((keptDayCount) => {
+    const { repository, time } = window.evenday.services;
+    const { timeMs } = time.getNow();
+    const dayMs = 86_400_000;
+    const range = { startMs: timeMs - 100 * dayMs, endMs: timeMs - keptDayCount * dayMs + 1 };
+    repository.readings.purgeReadings(repository.readings.listInRange(range));
+    repository.entries.applyChanges({ purged: repository.entries.listInRange(range) });
+  }, dayCount);
+}
+
+for (const scenario of [...ALL_AMOUNTS, 'type2'] as const) {
+  defineScreenshot(`insights-${scenario}`, { scenario }, (page) => openTab(page, 'Insights'));
+}
+
+defineScreenshot('insights-90-days', { scenario: 'type1' }, async (page) => {
+  await openTab(page, 'Insights');
+  await page.getByRole('tab', { name: '90 days' }).click();
+});
+
+const ALWAYS_LINKED_SCREENS = {
+  a1c: /^HbA1c/,
+  ratio: /^Breakfast/,
+  calendar: /^Calendar/,
+  activity: /^Heart rate and activity/,
+  report: /^Report/,
+};
+
+for (const [name, buttonName] of Object.entries(ALWAYS_LINKED_SCREENS)) {
+  for (const scenario of ALL_AMOUNTS) {
+    defineScreenshot(`insights-${name}-${scenario}`, { scenario }, (page) =>
+      openDetail(page, buttonName),
+    );
+  }
+}
+
+const DATA_DEPENDENT_SCREENS: [name: string, scenario: ScenarioName, buttonName: RegExp][] = [
+  ['glucose', 'type1', /^Time in range/],
+  ['typical-day', 'type1', /^Typical day/],
+  ['episodes', 'type1', /^Lows and highs/],
+  ['intake', 'type1', /^Insulin and food/],
+  ['finger-pricks', 'type2', /^By time of day/],
+];
+
+for (const [name, scenario, buttonName] of DATA_DEPENDENT_SCREENS) {
+  defineScreenshot(`insights-${name}-${scenario}`, { scenario }, (page) =>
+    openDetail(page, buttonName),
+  );
+  for (const [amount, dayCount] of [
+    ['sparse', 1],
+    ['empty', 0],
+  ] as const) {
+    defineScreenshot(`insights-${name}-${amount}`, { scenario }, async (page) => {
+      await openDetail(page, buttonName);
+      await keepLastDays(page, dayCount);
+    });
+  }
+}
+
+defineScreenshot('insights-report-error', { scenario: 'type2' }, async (page) => {
+  await openDetail(page, /^Report/);
+  await page.evaluate(() => {
+    window.evenday.fakes.printer.error = new Error('ENOSPC');
+  });
+  await page.getByRole('button', { name: 'Share PDF' }).click();
+});
