@@ -1,6 +1,6 @@
 import { type Entry, filterEntries } from '@/domain/entries';
 import { createGlucoseValue } from '@/domain/glucose';
-import { calculatePortion } from '@/domain/logging/foods';
+import { calculatePortion, deriveFood } from '@/domain/logging/foods';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 import { buildEntry } from '../../test/fakes/builders';
@@ -92,6 +92,23 @@ describe('a new entry', () => {
       timeMs: null,
     });
   });
+});
+
+it('lists the foods of the current meal block first, then used ones, then the rest', async () => {
+  const lunch = buildEntry('meal', { foodId: 'Soup', timeMs: NOW_MS - DAY_MS });
+  const breakfasts = [4, 28].map((hoursAgo) =>
+    buildEntry('meal', { foodId: 'Porridge', timeMs: NOW_MS - hoursAgo * HOUR_MS }),
+  );
+  const { services } = await startWithEntries(lunch, ...breakfasts);
+  for (const name of ['Apple', 'Porridge', 'Soup']) {
+    services.foods.saveItem({ ...deriveFood(name, 300, lunch), id: name });
+  }
+
+  expect(services.entry.listFoodsByUse().map(({ name }) => name)).toEqual([
+    'Soup',
+    'Porridge',
+    'Apple',
+  ]);
 });
 
 describe('the preselected insulin', () => {

@@ -1,4 +1,4 @@
-import type { Medication } from '@/domain/catalog';
+import type { Food, Medication } from '@/domain/catalog';
 import {
   type DoseKind,
   type Entry,
@@ -23,12 +23,16 @@ import {
   type FormContext,
   type InsulinChoice,
 } from '@/domain/logging/formValues';
+import { sortFoodsByUse } from '@/domain/logging/foods';
 import { selectDefaultInsulin } from '@/domain/logging/insulinForm';
 import { getDefaultEntryType, type LoggingProfile } from '@/domain/logging/loggingProfile';
-import { DAY_MS, getRecentRange } from '@/domain/time';
+import { DAY_MS, getMealBlock, getRecentRange } from '@/domain/time';
 
 import { QuickLogService } from './entry/quickLog.service';
 import type { ServiceContext } from './serviceContext';
+
+/** The period whose entries decide the preselected insulin and the order of saved foods. */
+const USAGE_HISTORY_MS = 30 * DAY_MS;
 
 /** The choices with which the form of a new entry opens. */
 export interface EntryPreset {
@@ -58,9 +62,15 @@ export class EntryService {
   }
 
   getDefaultInsulin(kind: DoseKind): InsulinChoice {
-    const { diary, insulins, time } = this.context;
-    const entries = diary.listEntries(getRecentRange(time.getNow().timeMs, DOSE_HISTORY_MS));
-    return selectDefaultInsulin(kind, insulins.items.getState(), filterEntries(entries, 'insulin'));
+    const doses = filterEntries(this.listUsageHistory(), 'insulin');
+    return selectDefaultInsulin(kind, this.context.insulins.items.getState(), doses);
+  }
+
+  /** The saved foods, starting with those that the user eats most at this time of day. */
+  listFoodsByUse(): Food[] {
+    const { foods, time } = this.context;
+    const meals = filterEntries(this.listUsageHistory(), 'meal');
+    return sortFoodsByUse(foods.items.getState(), meals, getMealBlock(time.getNow()));
   }
 
   createDraft(storedEntry?: Entry): EntryDraft {
@@ -141,6 +151,11 @@ export class EntryService {
   private planEdit(draft: EntryDraft, submission: EntrySubmission) {
     const { clock } = this.context.adapters;
     return planEntryEdit(draft, submission, clock.getTimeMs(), clock);
+  }
+
+  private listUsageHistory(): Entry[] {
+    const { diary, time } = this.context;
+    return diary.listEntries(getRecentRange(time.getNow().timeMs, USAGE_HISTORY_MS));
   }
 
   private listNearby({ timeMs }: Entry, distanceMs = DAY_MS): Entry[] {

@@ -31,7 +31,7 @@ async function openSetting(page: Page, title: string) {
 }
 
 const FILLED_FORMS: [name: string, typeLabel: string, fields: Record<string, string>][] = [
-  ['meal', 'Meal', { Bolus: '4.5', Carbs: '45' }],
+  ['meal', 'Meal', { Carbs: '45', Bolus: '4.5' }],
   ['glucose', 'Glucose', { Glucose: '6.2' }],
   ['insulin', 'Insulin', { Dose: '4.5' }],
   ['medication-new', 'Medication', { Name: 'Paracetamol', Dose: '500' }],
@@ -135,6 +135,12 @@ defineScreenshot('low-treatment-offer', { scenario: 'type1' }, (page) =>
 defineScreenshot('low-treatment-logged', { scenario: 'type1' }, async (page) => {
   await logFingerPrick(page, '3.4');
   await page.getByTestId('low-treatment').getByRole('button').click();
+});
+
+defineScreenshot('low-treatment-reminder', { scenario: 'type1' }, async (page) => {
+  await logFingerPrick(page, '3.4');
+  await page.getByTestId('low-treatment').getByRole('button').click();
+  await getButton(page, 'Remind me in 15 min').click();
 });
 
 defineScreenshot('low-treatment-settings', TYPE_1, (page) => openSetting(page, 'Low treatment'));

@@ -2,13 +2,14 @@ import { z } from 'zod';
 
 import type { Food } from '../catalog';
 import type { EntryOf } from '../entries';
+import { getMealBlock, type MealBlock } from '../time';
 import {
   type AmountRules,
   createAmountSchema,
   createOptionalAmountSchema,
   formatOptionalInput,
 } from './amountRules';
-import { createItemNameSchema } from './catalogNames';
+import { createItemNameSchema, sortByName } from './catalogNames';
 
 export type FoodValues = Omit<Food, 'id' | 'updatedAtMs'>;
 export type Nutrition = Pick<EntryOf<'meal'>, 'carbsG' | 'kcal' | 'proteinG' | 'fatG'>;
@@ -37,6 +38,25 @@ export function deriveFood(name: string, portionG: number, nutrition: Nutrition)
     proteinPer100G: scaleOptional(nutrition.proteinG),
     fatPer100G: scaleOptional(nutrition.fatG),
   };
+}
+
+/** Orders `foods` by how many of `meals` in `block` used them, then by any use, then by name. */
+export function sortFoodsByUse(
+  foods: readonly Food[],
+  meals: readonly EntryOf<'meal'>[],
+  block: MealBlock,
+): Food[] {
+  const uses = sortByName(foods).map((food) => {
+    const foodMeals = meals.filter(({ foodId }) => foodId === food.id);
+    const blockCount = foodMeals.filter((meal) => getMealBlock(meal) === block).length;
+    return { food, blockCount, totalCount: foodMeals.length };
+  });
+  return uses
+    .sort(
+      (first, second) =>
+        second.blockCount - first.blockCount || second.totalCount - first.totalCount,
+    )
+    .map(({ food }) => food);
 }
 
 export function formatNutritionFields(nutrition: Nutrition, rules: AmountRules) {

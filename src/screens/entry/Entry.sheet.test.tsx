@@ -182,6 +182,12 @@ describe('a stored entry', () => {
     ]);
   });
 
+  it('announces that a cleared bolus will be removed', async () => {
+    await openMeal();
+    await fillField('Bolus', '');
+    expect(screen.getByText('Saving removes Insulin, 6 u from your diary')).toBeOnTheScreen();
+  });
+
   it('keeps its bolus after Delete meal only', async () => {
     const listEntries = await openMeal();
     await pressButton('Delete');

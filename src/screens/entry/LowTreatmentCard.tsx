@@ -75,9 +75,9 @@ export function LowTreatmentCard() {
     else setIsSheetOpen(true);
   }
 
-  function logFirstTreatment(treatment: LowTreatment) {
+  function logFirstTreatment(treatment: LowTreatment): boolean {
     const isRemembered = attemptWrite(() => profile.updateProfile({ lowTreatment: treatment }));
-    if (isRemembered && logTreatment(treatment)) setIsSheetOpen(false);
+    return isRemembered && logTreatment(treatment);
   }
 
   return (

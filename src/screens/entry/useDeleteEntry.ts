@@ -1,6 +1,7 @@
 import { requestConfirmation, showToast } from '@/components';
 import { attemptWrite } from '@/components/attemptWrite';
 import type { Entry } from '@/domain/entries';
+import { HEALTH_STORE_NAMES } from '@/domain/health';
 import { calculateTotals } from '@/domain/totals';
 import { useServices } from '@/stores/ServicesContext';
 import { useFormatter } from '@/stores/useFormatter';
@@ -25,8 +26,7 @@ export function useDeleteEntry(): (entry: Entry, onDeleted?: () => void) => Prom
     const boluses = services.entry.listLinkedBoluses(entry);
 
     if (entry.source === 'health') {
-      const storeName =
-        services.adapters.operatingSystem === 'ios' ? 'Apple Health' : 'Health Connect';
+      const storeName = HEALTH_STORE_NAMES[services.adapters.operatingSystem];
       const isConfirmed = await requestConfirmation({
         title: 'Hide this entry?',
         message: `${summary} It is hidden in Evenday only, and stays in ${storeName}.`,

@@ -3,7 +3,10 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useState } from 'react';
 
 import { Button, Notice } from '@/components';
+import { createZonedTime } from '@/domain/time';
 import { useServices } from '@/stores/ServicesContext';
+import { useFormatter } from '@/stores/useFormatter';
+import { useNowMs } from '@/stores/useNow';
 
 type RecheckStatus = 'idle' | 'pending' | 'scheduled' | 'blocked' | 'failed';
 
@@ -15,6 +18,8 @@ const FAILURE_MESSAGES: Partial<Record<RecheckStatus, string>> = {
 /** Offers one reminder to check glucose after the low treatment `entryId`. */
 export function RecheckReminder({ entryId }: { entryId: string }) {
   const { reminders, adapters } = useServices();
+  const formatter = useFormatter();
+  const nowMs = useNowMs();
   const [status, setStatus] = useState<RecheckStatus>('idle');
 
   async function scheduleRecheck() {
@@ -27,8 +32,12 @@ export function RecheckReminder({ entryId }: { entryId: string }) {
     }
   }
 
-  if (status === 'scheduled') {
-    return <Notice kind="success" icon={BellRing} message="Reminder to recheck is set" />;
+  const recheckTimeMs = status === 'pending' ? null : reminders.getRecheckTimeMs(entryId);
+  if (recheckTimeMs !== null) {
+    const timeText = formatter.formatTime(createZonedTime(recheckTimeMs, adapters.clock));
+    const message =
+      recheckTimeMs > nowMs ? `Reminder to recheck at ${timeText}` : 'Time to recheck';
+    return <Notice icon={BellRing} message={message} />;
   }
   const failureMessage = FAILURE_MESSAGES[status];
   return (

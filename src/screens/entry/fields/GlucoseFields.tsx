@@ -10,7 +10,13 @@ import { useFormatter } from '@/stores/useFormatter';
 
 import { ENTRY_TYPE_APPEARANCE } from '../entryAppearance';
 import { useEntryFormContext } from '../hooks/useEntryForm';
-import { AmountField, ChoiceSection, type EntryFieldsProps, OptionalNote } from './fieldParts';
+import {
+  AmountField,
+  ChipGrid,
+  ChoiceSection,
+  type EntryFieldsProps,
+  OptionalNote,
+} from './fieldParts';
 
 const METER_MESSAGES = [
   { flag: 'belowRange', label: 'Meter says LO' },
@@ -57,7 +63,7 @@ export function GlucoseFields({ draft: { storedEntry }, autoFocus }: EntryFields
         <MeterLimit glucose={createMeterLimit(glucoseFlag, storedValue)} />
       )}
       <ChoiceSection title="When">
-        <View className="flex-row flex-wrap gap-x-2">
+        <ChipGrid>
           {GLUCOSE_CONTEXTS.map((option) => (
             <Chip
               key={option}
@@ -66,10 +72,10 @@ export function GlucoseFields({ draft: { storedEntry }, autoFocus }: EntryFields
               onPress={() => setFields({ context: option === context ? null : option })}
             />
           ))}
-        </View>
+        </ChipGrid>
       </ChoiceSection>
       <ChoiceSection title="No number?">
-        <View className="flex-row flex-wrap gap-x-2">
+        <ChipGrid>
           {METER_MESSAGES.map(({ flag, label }) => (
             <Chip
               key={flag}
@@ -79,7 +85,7 @@ export function GlucoseFields({ draft: { storedEntry }, autoFocus }: EntryFields
               onPress={() => setFields({ glucoseFlag: flag === glucoseFlag ? 'normal' : flag })}
             />
           ))}
-        </View>
+        </ChipGrid>
       </ChoiceSection>
       <OptionalNote />
     </>

@@ -7,7 +7,6 @@ import { createAmountSchema } from '@/domain/logging/amountRules';
 import { MAX_NAME_LENGTH } from '@/domain/logging/catalogNames';
 import { calculatePortion, formatNutritionFields } from '@/domain/logging/foods';
 import { useServices } from '@/stores/ServicesContext';
-import { useFormatter } from '@/stores/useFormatter';
 import { useProfile } from '@/stores/useProfile';
 
 import { ENTRY_TYPE_APPEARANCE } from '../entryAppearance';
@@ -20,6 +19,7 @@ import {
   SwitchField,
 } from './fieldParts';
 import { InsulinChips } from './InsulinChips';
+import { BolusField, FingerPrickField } from './LinkedFields';
 import { SavedFoodChips } from './SavedFoodChips';
 
 function SavedFoodPortion({ food }: { food: Food }) {
@@ -41,7 +41,7 @@ function SavedFoodPortion({ food }: { food: Food }) {
     <AmountField
       name="portionG"
       label="Portion"
-      description={food.name}
+      description="By weight"
       unit="g"
       icon={Scale}
       tone="carbs"
@@ -76,6 +76,7 @@ function MealDetails({ isSavedFood, hasBolus }: { isSavedFood: boolean; hasBolus
           name="shouldAddToList"
           label="Add to saved foods"
           description="Fill in this meal with one tap next time"
+          offValues={{ portionG: '' }}
         />
       )}
       {shouldAddToList && (
@@ -101,41 +102,29 @@ function MealDetails({ isSavedFood, hasBolus }: { isSavedFood: boolean; hasBolus
   );
 }
 
-export function MealFields({ draft: { linked, storedEntry }, autoFocus }: EntryFieldsProps) {
+export function MealFields({ draft, autoFocus }: EntryFieldsProps) {
   const { foods } = useServices();
-  const formatter = useFormatter();
   const { control } = useEntryFormContext();
-  const [foodId, insulin] = useWatch({ control, name: ['foodId', 'insulin'] });
+  const [foodId, foodName, isLowTreatment] = useWatch({
+    control,
+    name: ['foodId', 'foodName', 'isLowTreatment'],
+  });
   const food = foods.findItem(foodId);
-  const hasBolus = useProfile().usesInsulin || linked.bolus !== undefined;
-  const bolusTime = linked.bolus?.timeMs === storedEntry?.timeMs ? undefined : linked.bolus;
-  const bolusDetails = [insulin.insulinName, bolusTime && formatter.formatTime(bolusTime)];
+  const hasBolus = useProfile().usesInsulin || draft.linked.bolus !== undefined;
   return (
     <>
       <AmountField
         name="carbsG"
         label="Carbs"
+        description={isLowTreatment ? 'Low treatment' : foodName}
         unit="g"
         autoFocus={autoFocus}
         {...ENTRY_TYPE_APPEARANCE.meal}
       />
-      {!storedEntry && <SavedFoodChips />}
+      {!draft.storedEntry && <SavedFoodChips />}
       {food && <SavedFoodPortion food={food} />}
-      {hasBolus && (
-        <AmountField
-          name="units"
-          label="Bolus"
-          description={bolusDetails.filter(Boolean).join(' · ')}
-          unit="u"
-          {...ENTRY_TYPE_APPEARANCE.insulin}
-        />
-      )}
-      <AmountField
-        name="glucose"
-        label="Finger prick"
-        unit={formatter.glucoseUnitLabel}
-        {...ENTRY_TYPE_APPEARANCE.glucose}
-      />
+      {hasBolus && <BolusField draft={draft} />}
+      <FingerPrickField draft={draft} />
       <MealDetails isSavedFood={food !== undefined} hasBolus={hasBolus} />
     </>
   );

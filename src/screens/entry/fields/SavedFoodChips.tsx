@@ -1,12 +1,11 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Chip, ChipRow } from '@/components';
 import type { Food } from '@/domain/catalog';
-import { sortByName } from '@/domain/logging/catalogNames';
 import { calculatePortion, formatNutritionFields } from '@/domain/logging/foods';
 import { useServices } from '@/stores/ServicesContext';
 import { useFormatter } from '@/stores/useFormatter';
-import { useServiceState } from '@/stores/useServiceState';
 
 import { useEntryFormContext } from '../hooks/useEntryForm';
 import { ChoiceSection } from './fieldParts';
@@ -25,7 +24,7 @@ const NO_FOOD_FIELDS = {
 export function SavedFoodChips() {
   const services = useServices();
   const formatter = useFormatter();
-  const foods = useServiceState(services.foods.items);
+  const [foods] = useState(() => services.entry.listFoodsByUse());
   const { control, setFields } = useEntryFormContext();
   const foodId = useWatch({ control, name: 'foodId' });
   if (foods.length === 0) return null;
@@ -44,7 +43,7 @@ export function SavedFoodChips() {
   return (
     <ChoiceSection title="Saved foods">
       <ChipRow>
-        {sortByName(foods).map((food) => (
+        {foods.map((food) => (
           <Chip
             key={food.id}
             role="checkbox"

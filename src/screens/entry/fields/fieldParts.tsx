@@ -1,10 +1,18 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { type ComponentProps, type ReactNode, useState } from 'react';
+import { Children, type ComponentProps, type ReactNode, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
 
-import { FormNumberField, FormTextField, Icon, type NumberField, Text, Toggle } from '@/components';
+import {
+  FormNumberField,
+  FormTextField,
+  Icon,
+  type NumberField,
+  Text,
+  Toggle,
+  useIsLargeText,
+} from '@/components';
 import type { EntryDraft } from '@/domain/logging/entryEdit';
 import type { EntryFormValues, TextFieldName } from '@/domain/logging/formValues';
 
@@ -44,9 +52,11 @@ interface SwitchFieldProps {
   name: 'isLowTreatment' | 'shouldAddToList';
   label: string;
   description: string;
+  /** Set together with the switch when it is turned off. */
+  offValues?: Partial<EntryFormValues>;
 }
 
-export function SwitchField({ name, label, description }: SwitchFieldProps) {
+export function SwitchField({ name, label, description, offValues }: SwitchFieldProps) {
   const { control, setFields } = useEntryFormContext();
   return (
     <View className="min-h-11 flex-row items-center gap-3 px-3">
@@ -56,7 +66,7 @@ export function SwitchField({ name, label, description }: SwitchFieldProps) {
       </View>
       <Toggle
         value={useWatch({ control, name })}
-        onValueChange={(isOn) => setFields({ [name]: isOn })}
+        onValueChange={(isOn) => setFields({ [name]: isOn, ...(!isOn && offValues) })}
         accessibilityLabel={label}
       />
     </View>
@@ -69,6 +79,18 @@ export function ChoiceSection({ title, children }: { title: string; children: Re
     <View className="gap-0.5">
       <Text variant="caption">{title}</Text>
       {children}
+    </View>
+  );
+}
+
+/** Chips in two columns, or in one at large text sizes. */
+export function ChipGrid({ children }: { children: ReactNode }) {
+  const cellClassName = useIsLargeText() ? 'w-full' : 'grow basis-2/5';
+  return (
+    <View className="flex-row flex-wrap gap-x-2">
+      {Children.map(children, (chip) => (
+        <View className={cellClassName}>{chip}</View>
+      ))}
     </View>
   );
 }
