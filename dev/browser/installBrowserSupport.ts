@@ -9,9 +9,6 @@ const BROWSER_STYLES = `
   * { scrollbar-width: none; }
   /* Fields draw their own focus border. */
   input, textarea { outline: none !important; min-width: 0; }
-  /* heroui animates the thumb's "start" offset, which Reanimated does not apply in a browser. */
-  .switch__thumb { left: 2px !important; }
-  [role='switch'][aria-checked='true'] .switch__thumb { left: auto !important; right: 2px !important; }
 `;
 
 function installStyles(): void {

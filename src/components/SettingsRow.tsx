@@ -1,4 +1,3 @@
-import { Switch } from 'heroui-native/switch';
 import { cn } from 'heroui-native/utils';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -6,7 +5,8 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon, IconTile, type IconComponent } from './Icon';
 import { Text } from './Text';
-import { useIsLargeText, useThemeColors, type Tone } from './theme';
+import { useIsLargeText, type Tone } from './theme';
+import { Toggle, type ToggleProps } from './Toggle';
 
 interface RowContentProps {
   title: string;
@@ -102,30 +102,6 @@ export function SettingsLinkRow({
         {accessory}
       </Pressable>
     </RowFrame>
-  );
-}
-
-interface ToggleProps {
-  value: boolean;
-  onValueChange: (value: boolean) => void;
-  accessibilityLabel: string;
-  isDisabled?: boolean;
-}
-
-export function Toggle({ value, onValueChange, accessibilityLabel, isDisabled }: ToggleProps) {
-  const colors = useThemeColors();
-  return (
-    <Switch
-      aria-label={accessibilityLabel}
-      isSelected={value}
-      onSelectedChange={onValueChange}
-      isDisabled={isDisabled}
-      hitSlop={8}
-      animation={{ backgroundColor: { value: [colors.border, colors.accent] } }}
-      className="h-7 w-12"
-    >
-      <Switch.Thumb className="h-6 w-6" />
-    </Switch>
   );
 }
 

@@ -18,19 +18,14 @@ export { ProgressBar } from './ProgressBar';
 export { Screen, ScreenLayout, TAB_CONTENT_BOTTOM_PADDING, TabScreen } from './Screen';
 export { SegmentedControl, type Option } from './SegmentedControl';
 export { SettingsGroup } from './SettingsGroup';
-export {
-  SettingsChoiceRow,
-  SettingsLinkRow,
-  SettingsRow,
-  SettingsSwitchRow,
-  Toggle,
-} from './SettingsRow';
+export { SettingsChoiceRow, SettingsLinkRow, SettingsRow, SettingsSwitchRow } from './SettingsRow';
 export { Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';
 export { CardRow, StatCard, StatColumns, type Stat } from './StatCard';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { TONE_CLASSES, useIsLargeText, useThemeColors, type ColorName, type Tone } from './theme';
+export { Toggle } from './Toggle';
 export { useBackButton } from './useBackButton';
 export { useDiscardGuard } from './useDiscardGuard';
 export { ValueText } from './ValueText';

@@ -2,6 +2,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Heart from 'lucide-react-native/icons/heart';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Weight from 'lucide-react-native/icons/weight';
 
 import { SettingsGroup, SettingsRow } from '@/components';
 import { HEALTH_STORE_NAMES } from '@/domain/health';
@@ -48,6 +49,12 @@ export function HealthStep(stepProps: StepProps) {
           iconTone="veryHigh"
           title="Energy"
           description="Resting and total, each day"
+        />
+        <SettingsRow
+          icon={Weight}
+          iconTone="carbs"
+          title="Weight and blood pressure"
+          description="Added to your diary"
         />
       </SettingsGroup>
     </PermissionStep>
