@@ -2,6 +2,7 @@ import type { Entry } from '@/domain/entries';
 import { createGlucoseValue } from '@/domain/glucose';
 import type { SensorReading } from '@/domain/readings';
 import { DAY_MS, getUtcDayIndex, HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { HEALTH_HISTORY_DOCUMENT } from '@/storage/healthDocuments';
 
 import { buildEntry, buildReading, buildReadings } from '../../test/fakes/builders';
 import { DEFAULT_TEST_TIME_MS as NOW_MS } from '../../test/fakes/FakeClock';
@@ -100,6 +101,17 @@ describe('entries', () => {
 
   it('has no energy average when no meal states its energy', async () => {
     expect((await loadWeek({ entries: [buildEntry('meal')] })).intake.kcal.mean).toBeNull();
+  });
+
+  it("takes the larger of a day's logged activity and the health store's total", async () => {
+    const { insights, repository } = await startWithDiary({
+      entries: [buildEntry('activity', { activityMin: 30 })],
+    });
+    const days = [
+      { dayIndex: getUtcDayIndex(NOW_MS), steps: null, activityMinutes: 45, averageBpm: null },
+    ];
+    repository.openDocument(HEALTH_HISTORY_DOCUMENT).write({ days, lastReadDays: {} });
+    expect(insights.getInsights(7).vitals.activityMin.mean).toBe(45);
   });
 
   it('includes a lab result from before the period', async () => {

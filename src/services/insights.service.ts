@@ -1,7 +1,12 @@
-import { type EntryOf, filterEntries } from '@/domain/entries';
+import { type Entry, type EntryOf, filterEntries } from '@/domain/entries';
 import { getTargetRange } from '@/domain/profile';
 import { type DayGlucose, summarizeDays } from '@/domain/statistics/dayGlucose';
-import { createManualSeriesFromEntries, type Insights } from '@/domain/statistics/insights';
+import {
+  calculateInsights,
+  createManualSeriesFromEntries,
+  type DiaryReader,
+  type Insights,
+} from '@/domain/statistics/insights';
 import {
   calculateMealResponse,
   type FoodResponse,
@@ -10,8 +15,8 @@ import {
   summarizeFoodResponses,
 } from '@/domain/statistics/mealResponse';
 import { DAY_MS, getUtcDayIndex, MINUTE_MS, type TimeRange } from '@/domain/time';
+import { HEALTH_HISTORY_DOCUMENT } from '@/storage/healthDocuments';
 
-import { loadInsights } from './insights/loadInsights';
 import type { ServiceContext } from './serviceContext';
 
 /** Without new data, the period and its coverage still move on at this interval. */
@@ -33,11 +38,12 @@ export class InsightsService {
       repository.entries.lastChange.getState().revision,
       repository.readings.revision.getState(),
       profile.getSettings(),
+      this.listHealthDays(),
       Math.floor(now.timeMs / REFRESH_INTERVAL_MS),
       now.offsetMinutes,
     ];
     if (!this.cached || this.cached.inputs.some((input, index) => input !== inputs[index])) {
-      this.cached = { inputs, insights: loadInsights(this.context, dayCount) };
+      this.cached = { inputs, insights: this.loadInsights(dayCount) };
     }
     return this.cached.insights;
   }
@@ -65,21 +71,38 @@ export class InsightsService {
   getFoodResponse(foodId: string): FoodResponse {
     const { entries } = this.context.repository;
     const todayIndex = getUtcDayIndex(this.context.time.getNow().timeMs);
-    const encodedFoodId = JSON.stringify(foodId);
+    const selectMeals = (dayEntries: readonly Entry[]) =>
+      filterEntries(dayEntries, 'meal').filter((meal) => meal.foodId === foodId);
     const responses: MealResponse[] = [];
-    for (
-      let age = 0;
-      age < FOOD_HISTORY_DAY_COUNT && responses.length < MAX_FOOD_RESPONSE_COUNT;
-      age++
-    ) {
-      const dayIndex = todayIndex - age;
-      if (!entries.testUtcDayText(dayIndex, (text) => text.includes(encodedFoodId))) continue;
-      for (const meal of filterEntries(entries.readUtcDay(dayIndex).entries, 'meal').reverse()) {
-        const response = meal.foodId === foodId ? this.getMealResponse(meal) : null;
+    for (let dayIndex = todayIndex; dayIndex > todayIndex - FOOD_HISTORY_DAY_COUNT; dayIndex--) {
+      if (entries.scanUtcDay(dayIndex, selectMeals).length === 0) continue;
+      for (const meal of selectMeals(entries.readUtcDay(dayIndex).entries).reverse()) {
+        const response = this.getMealResponse(meal);
         if (response && response.riseMgdl !== null) responses.push(response);
       }
+      if (responses.length >= MAX_FOOD_RESPONSE_COUNT) break;
     }
     return summarizeFoodResponses(responses);
+  }
+
+  private loadInsights(dayCount: number): Insights {
+    const { adapters, repository, profile } = this.context;
+    const diary: DiaryReader = {
+      readSensorSeries: (range) => repository.readings.readSeries(range),
+      listEntries: (range) => repository.entries.listInRange(range),
+      listLabResults: () => repository.entries.listLabResults(),
+      listHealthDays: () => this.listHealthDays(),
+    };
+    return calculateInsights(diary, {
+      dayCount,
+      nowMs: adapters.clock.getTimeMs(),
+      timeZone: adapters.clock,
+      target: getTargetRange(profile.getSettings()),
+    });
+  }
+
+  private listHealthDays() {
+    return this.context.repository.openDocument(HEALTH_HISTORY_DOCUMENT).getState().days;
   }
 
   private readRange(range: TimeRange) {

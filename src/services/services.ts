@@ -45,6 +45,7 @@ export function createServices(adapters: PlatformAdapters, repository: Repositor
     health: new HealthService(context),
     reminders: new ReminderService(context),
     csvExport: new ExportService(context),
+    report: new ReportService(context),
   };
   const lifecycle = new ServiceGroup(
     { time: context.time, ...backgroundServices },
@@ -58,7 +59,6 @@ export function createServices(adapters: PlatformAdapters, repository: Repositor
     diaryList: new DiaryListService(context),
     entry: new EntryService(context),
     insights: new InsightsService(context),
-    report: new ReportService(context),
     backup: new BackupService(context),
     fileImport: new ImportService(context),
     erase: new EraseService(context, lifecycle),

@@ -1,4 +1,5 @@
 import { type Entry, type EntryOf, type EntryType, filterEntries } from '../entries';
+import { type HealthDay, mergeActivity } from '../health';
 import { getLocalDayIndex } from '../time';
 import { calculateMean, calculateSum, groupItems } from './aggregates';
 
@@ -15,7 +16,7 @@ export interface DailySeries {
   mean: number | null;
 }
 
-export function createDailySeries(days: readonly DailyValue[]): DailySeries {
+function createDailySeries(days: readonly DailyValue[]): DailySeries {
   return {
     days: [...days].sort((first, second) => first.dayIndex - second.dayIndex),
     mean: calculateMean(days.map((day) => day.value)),
@@ -59,21 +60,39 @@ export function calculateIntake(entries: readonly Entry[]) {
   };
 }
 
-/** Daily means of measurements, and daily totals of activity. */
-export function calculateVitals(entries: readonly Entry[]) {
+function mergeHealthDays(
+  logged: DailySeries,
+  healthDays: readonly HealthDay[],
+  key: Exclude<keyof HealthDay, 'dayIndex'>,
+  mergeValues: (storeValue: number | null, loggedValue: number | null) => number | null,
+): DailySeries {
+  const valuesByDay = new Map(logged.days.map(({ dayIndex, value }) => [dayIndex, value]));
+  for (const healthDay of healthDays) {
+    const value = mergeValues(healthDay[key], valuesByDay.get(healthDay.dayIndex) ?? null);
+    if (value !== null) valuesByDay.set(healthDay.dayIndex, value);
+  }
+  return createDailySeries(Array.from(valuesByDay, ([dayIndex, value]) => ({ dayIndex, value })));
+}
+
+/** Daily means of measurements and daily totals of activity, from entries and the health store. */
+export function calculateVitals(entries: readonly Entry[], healthDays: readonly HealthDay[]) {
+  const weights = filterEntries(entries, 'weight');
   const pressures = filterEntries(entries, 'bloodPressure');
   const activities = filterEntries(entries, 'activity');
+  const bpm = aggregateByDay(
+    filterEntries(entries, 'heartRate'),
+    (entry) => entry.bpm,
+    calculateMean,
+  );
+  const activityMin = aggregateByDay(activities, (entry) => entry.activityMin, calculateSum);
+  const steps = aggregateByDay(activities, (entry) => entry.steps, calculateSum);
   return {
-    weightKg: aggregateByDay(
-      filterEntries(entries, 'weight'),
-      (entry) => entry.weightKg,
-      calculateMean,
-    ),
+    weightKg: aggregateByDay(weights, (entry) => entry.weightKg, calculateMean),
     systolic: aggregateByDay(pressures, (entry) => entry.systolic, calculateMean),
     diastolic: aggregateByDay(pressures, (entry) => entry.diastolic, calculateMean),
-    bpm: aggregateByDay(filterEntries(entries, 'heartRate'), (entry) => entry.bpm, calculateMean),
-    activityMin: aggregateByDay(activities, (entry) => entry.activityMin, calculateSum),
-    steps: aggregateByDay(activities, (entry) => entry.steps, calculateSum),
+    bpm: mergeHealthDays(bpm, healthDays, 'averageBpm', (stored, logged) => logged ?? stored),
+    activityMin: mergeHealthDays(activityMin, healthDays, 'activityMinutes', mergeActivity),
+    steps: mergeHealthDays(steps, healthDays, 'steps', mergeActivity),
   };
 }
 

@@ -61,16 +61,20 @@ function measureMinutes({ timesSeconds, weights }: GlucoseSeries, run: Run): num
   return Math.round((endSeconds - timesSeconds[run.firstIndex]!) / 60);
 }
 
-function mergeEpisodeRuns(series: GlucoseSeries, runs: readonly Run[]): Run[] {
+function mergeEpisodeRuns(
+  series: GlucoseSeries,
+  runs: readonly Run[],
+  minimumMinutes: number,
+): Run[] {
   const episodeRuns: Run[] = [];
   let openRun: Run | null = null;
   for (const run of runs) {
-    const isSustained = measureMinutes(series, run) >= EPISODE_MINUTES;
-    if (run.isAfterGap || (!run.isBeyond && isSustained)) openRun = null;
+    const minutes = measureMinutes(series, run);
+    if (run.isAfterGap || (!run.isBeyond && minutes >= EPISODE_MINUTES)) openRun = null;
     if (!run.isBeyond) continue;
     if (openRun) {
       openRun.lastIndex = run.lastIndex;
-    } else if (isSustained) {
+    } else if (minutes >= minimumMinutes) {
       openRun = { ...run };
       episodeRuns.push(openRun);
     }
@@ -91,15 +95,17 @@ function findExtremeIndex(series: GlucoseSeries, run: Run, kind: EpisodeKind): n
 }
 
 /**
- * An episode starts after 15 consecutive minutes beyond the target. It ends after 15 minutes back
- * inside, or at a gap in the readings.
+ * An episode starts after `minimumMinutes` in a row beyond the target. It ends after 15 minutes
+ * back inside, or at a gap in the readings.
  */
 export function findEpisodesOfKind(
   series: GlucoseSeries,
   kind: EpisodeKind,
   target: TargetRange,
+  minimumMinutes = EPISODE_MINUTES,
 ): Episode[] {
-  return mergeEpisodeRuns(series, splitIntoRuns(series, kind, target)).map((run) => ({
+  const runs = splitIntoRuns(series, kind, target);
+  return mergeEpisodeRuns(series, runs, minimumMinutes).map((run) => ({
     kind,
     timeMs: series.timesSeconds[run.firstIndex]! * SECOND_MS,
     offsetMinutes: series.offsetsMinutes[run.firstIndex]!,

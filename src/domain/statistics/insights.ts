@@ -1,5 +1,6 @@
 import { type Entry, type EntryOf, filterEntries } from '../entries';
 import type { TargetRange } from '../glucose';
+import type { HealthDay } from '../health';
 import { DAY_MS, getRecentRange, isInTimeRange, type TimeRange, type TimeZone } from '../time';
 import { A1C_WINDOW_MS, estimateA1cPercent, getCoveredMinutes } from './a1c';
 import { calculateIntake, calculateVitals, type Intake, type Vitals } from './dailyValues';
@@ -21,6 +22,7 @@ export interface DiaryReader {
   readSensorSeries(range: TimeRange): GlucoseSeries;
   listEntries(range: TimeRange): Entry[];
   listLabResults(): EntryOf<'labA1c'>[];
+  listHealthDays(): readonly HealthDay[];
 }
 
 export interface A1cInsights {
@@ -102,6 +104,9 @@ export function calculateInsights(diary: DiaryReader, request: InsightsRequest):
     },
     ratios: calculateRatios(extendedEntries, extendedSources, period),
     intake: calculateIntake(entries),
-    vitals: calculateVitals(entries),
+    vitals: calculateVitals(
+      entries,
+      diary.listHealthDays().filter(({ dayIndex }) => dayIndex >= period.firstDayIndex),
+    ),
   };
 }
