@@ -24,6 +24,7 @@ export const ALERT_LABELS: Record<AlertKind, string> = {
 
 export const ALERT_THROTTLE_MS = 30 * MINUTE_MS;
 export const NO_READINGS_TIMEOUT_MS = 30 * MINUTE_MS;
+export const MAX_ALERT_RECORD_COUNT = 100;
 
 /** Ascending. The Snooze action of a notification uses the first; the last is the maximum. */
 export const SNOOZE_MINUTES: Record<AlertKind, readonly [number, ...number[]]> = {

@@ -8,6 +8,7 @@ import {
   getSnoozeEndMs,
   type GlucoseAlertKind,
   isThrottled,
+  MAX_ALERT_RECORD_COUNT,
   SNOOZE_MINUTES,
   type Snoozes,
 } from '@/domain/alerts';
@@ -31,7 +32,6 @@ import {
 import { NoReadingsAlert } from './alerts/noReadingsAlert';
 import type { ServiceContext, ServiceLifecycle } from './serviceContext';
 
-const MAX_HISTORY_LENGTH = 100;
 /** A delivery that takes longer counts as hung and no longer suppresses the next alert. */
 const DELIVERY_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -191,7 +191,7 @@ export class AlertService implements ServiceLifecycle {
 
   private addRecord(record: AlertRecord): void {
     const records = [record, ...this.history.getState()];
-    this.historyDocument.setState(records.slice(0, MAX_HISTORY_LENGTH));
+    this.historyDocument.setState(records.slice(0, MAX_ALERT_RECORD_COUNT));
   }
 
   private async checkPermission(): Promise<NotificationPermission> {

@@ -1,6 +1,5 @@
-import type { SensorReading } from '@/domain/readings';
 import type { BluetoothSelection, SourceSelection } from '@/domain/sensor';
-import type { ReadableState, Unsubscribe } from '@/domain/state';
+import type { Unsubscribe } from '@/domain/state';
 import { DAY_MS } from '@/domain/time';
 import type { HealthResult, HealthSourceApp } from '@/platform/health/healthStore';
 import type { SensorSource } from '@/platform/sensor/sensorSource';
@@ -17,8 +16,6 @@ const MAX_BACKFILL_MS = 14 * DAY_MS;
 
 /** Runs the selected source, with or without a mounted screen. */
 export class SensorService implements ServiceLifecycle {
-  /** Readings that are held in memory because their write failed. */
-  readonly unsavedReadings: ReadableState<readonly SensorReading[]>;
   private readonly ingestor: ReadingIngestor;
   private source: SensorSource | null = null;
   private subscriptions: Unsubscribe[] = [];
@@ -30,7 +27,6 @@ export class SensorService implements ServiceLifecycle {
     private readonly liveStatus: LiveStatusService,
   ) {
     this.ingestor = new ReadingIngestor(context, sensorState, alerts, liveStatus);
-    this.unsavedReadings = this.ingestor.unsavedReadings;
   }
 
   start(): void {
@@ -45,7 +41,6 @@ export class SensorService implements ServiceLifecycle {
   }
 
   async reset(): Promise<void> {
-    this.ingestor.unsavedReadings.setState([]);
     await this.stopSource();
   }
 
@@ -53,17 +48,26 @@ export class SensorService implements ServiceLifecycle {
     void this.stopSource();
   }
 
-  /** Replaces the current source. Rejects, and keeps the current source, when the write fails. */
-  async connectSource(selection: SourceSelection): Promise<void> {
+  /**
+   * Replaces the current source, and resolves after the first sync. Throws synchronously, and keeps
+   * the current source, when the write fails.
+   */
+  connectSource(selection: SourceSelection): Promise<void> {
     this.sensorState.selectSource(selection);
-    void this.stopSource();
-    await this.startSource(selection).syncReadings();
+    return this.restartSource();
   }
 
-  /** Keeps the stored readings. Rejects, and keeps the source, when the write fails. */
-  async removeSource(): Promise<void> {
+  /** Also retries what a sync does not, such as pairing. */
+  async restartSource(): Promise<void> {
+    void this.stopSource();
+    this.start();
+    await this.refresh();
+  }
+
+  /** Keeps the stored readings. Throws synchronously, and keeps the source, when the write fails. */
+  removeSource(): Promise<unknown> {
     this.sensorState.selectSource(null);
-    await Promise.allSettled([
+    return Promise.allSettled([
       this.stopSource(),
       this.alerts.cancelNoReadingsAlert(),
       this.liveStatus.refresh(),
@@ -103,7 +107,7 @@ export class SensorService implements ServiceLifecycle {
     return Math.min(nowMs, Math.max(resumeMs, nowMs - MAX_BACKFILL_MS));
   }
 
-  private startSource(selection: SourceSelection): SensorSource {
+  private startSource(selection: SourceSelection): void {
     const source = this.createSource(selection);
     this.source = source;
     this.subscriptions = [
@@ -111,7 +115,6 @@ export class SensorService implements ServiceLifecycle {
       source.onStatusChange(() => this.sensorState.sourceStatus.setState(source.getStatus())),
     ];
     source.startListening();
-    return source;
   }
 
   private async stopSource(): Promise<void> {

@@ -1,3 +1,4 @@
+import type { SensorReading } from '@/domain/readings';
 import {
   getSensorStatus,
   type SensorStatus,
@@ -29,6 +30,8 @@ export class SensorStateService implements ServiceLifecycle {
   readonly selection: ReadableState<SourceSelection | null>;
   readonly progress: ReadableState<SensorProgress>;
   readonly sourceStatus: WritableState<SourceStatus>;
+  /** Readings that are held in memory because their write failed, in any order. */
+  readonly unsavedReadings: WritableState<readonly SensorReading[]>;
   private readonly writableState: WritableState<SensorState>;
   private readonly selectionDocument: StoredDocument<SourceSelection | null>;
   private readonly progressDocument: BestEffortDocument<SensorProgress>;
@@ -40,6 +43,7 @@ export class SensorStateService implements ServiceLifecycle {
     this.progressDocument = new BestEffortDocument(repository, SENSOR_PROGRESS_DOCUMENT);
     this.writableState = new WritableState(this.deriveState(), adapters.logError);
     this.sourceStatus = new WritableState<SourceStatus>('stopped', adapters.logError);
+    this.unsavedReadings = new WritableState<readonly SensorReading[]>([], adapters.logError);
     this.state = this.writableState;
     this.selection = this.selectionDocument;
     this.progress = this.progressDocument;
@@ -56,6 +60,7 @@ export class SensorStateService implements ServiceLifecycle {
   }
 
   async reset(): Promise<void> {
+    this.unsavedReadings.setState([]);
     this.progressDocument.resetState();
   }
 

@@ -193,7 +193,8 @@ class NotifyKitNotifications implements Notifications {
 
   private async emitLaunchResponse(): Promise<void> {
     const launch = await notifee.getInitialNotification();
-    if (launch) await this.emitResponse(toResponse(launch.notification, launch.pressAction.id));
+    // Despite its type, `pressAction` is absent when Android reads the notification from an intent.
+    if (launch) await this.emitResponse(toResponse(launch.notification, launch.pressAction?.id));
   }
 
   /** The response that launches the app can arrive both as an event and as the initial one. */

@@ -1,5 +1,11 @@
 import type { RouteTable } from '@/navigation/routeTable';
 
-export type AlertsRouteParams = Record<never, undefined>;
+import { AlertHistoryScreen } from './AlertHistory.screen';
+import { AlertsScreen } from './Alerts.screen';
 
-export const alertsRoutes: RouteTable<AlertsRouteParams> = {};
+export type AlertsRouteParams = { Alerts: undefined; AlertHistory: undefined };
+
+export const alertsRoutes: RouteTable<AlertsRouteParams> = {
+  Alerts: AlertsScreen,
+  AlertHistory: AlertHistoryScreen,
+};

@@ -1,3 +1,8 @@
+import { ConnectionNotices } from './components/ConnectionNotices';
+import { useConnection } from './hooks/useConnection';
+
+/** Tells Today why readings are missing, late or unsaved. */
 export function SensorNotice() {
-  return null;
+  const connection = useConnection();
+  return connection && <ConnectionNotices connection={connection} />;
 }

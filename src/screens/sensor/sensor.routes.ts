@@ -1,5 +1,18 @@
+import type { SourceSelection } from '@/domain/sensor';
 import type { RouteTable } from '@/navigation/routeTable';
 
-export type SensorRouteParams = Record<never, undefined>;
+import { ChangeSourceScreen } from './ChangeSource.screen';
+import { SensorScreen } from './Sensor.screen';
+import { SourceSetupScreen } from './SourceSetup.screen';
 
-export const sensorRoutes: RouteTable<SensorRouteParams> = {};
+export type SensorRouteParams = {
+  Sensor: undefined;
+  ChangeSource: undefined;
+  SourceSetup: { kind: SourceSelection['kind'] };
+};
+
+export const sensorRoutes: RouteTable<SensorRouteParams> = {
+  Sensor: SensorScreen,
+  ChangeSource: ChangeSourceScreen,
+  SourceSetup: SourceSetupScreen,
+};

@@ -1,5 +1,5 @@
-import type { Entry } from '@/domain/entries';
 import type { HealthSample } from '@/domain/health';
+import { createHealthEntry, HEALTH_ENTRY_ID_PREFIX } from '@/domain/healthEntries';
 import type { SensorReading } from '@/domain/readings';
 import type { HealthSelection } from '@/domain/sensor';
 import type { Unsubscribe } from '@/domain/state';
@@ -26,7 +26,6 @@ interface GlucoseChanges {
 }
 
 const getExternalId = (sampleId: string) => sampleId.slice(-EXTERNAL_ID_LENGTH);
-const getEntryId = (sampleId: string) => `health:${sampleId}`;
 
 /** Blood glucose that one selected app writes to Apple Health or Health Connect. */
 export class HealthSensorSource extends BaseSensorSource {
@@ -100,7 +99,7 @@ export class HealthSensorSource extends BaseSensorSource {
       if (deletedIds.length > 0) this.removeSamples(deletedIds);
       const fingerPricks = samples
         .filter((sample) => sample.isFingerPrick)
-        .map((sample) => this.createEntry(sample));
+        .map((sample) => createHealthEntry(sample, this.context.adapters.clock));
       entries.applyChanges({ saved: fingerPricks.filter((entry) => !entries.isKnown(entry)) });
       return true;
     } catch (error) {
@@ -113,7 +112,7 @@ export class HealthSensorSource extends BaseSensorSource {
     const { adapters, repository } = this.context;
     const range = getRecentRange(adapters.clock.getTimeMs(), DELETION_HISTORY_MS);
     const externalIds = new Set<string | null>(sampleIds.map(getExternalId));
-    const entryIds = new Set(sampleIds.map(getEntryId));
+    const entryIds = new Set(sampleIds.map((id) => HEALTH_ENTRY_ID_PREFIX + id));
     repository.readings.purgeReadings(
       repository.readings
         .listInRange(range)
@@ -146,18 +145,6 @@ export class HealthSensorSource extends BaseSensorSource {
       trend,
       externalId: getExternalId(id),
       origin: this.selection.name,
-    };
-  }
-
-  private createEntry({ id, timeMs, glucose }: GlucoseSample): Entry {
-    return {
-      ...this.context.diary.createEntryFields(timeMs),
-      id: getEntryId(id),
-      source: 'health',
-      externalId: id,
-      type: 'glucose',
-      glucose,
-      context: null,
     };
   }
 }

@@ -1,7 +1,6 @@
 import { getCurrentGlucose } from '@/domain/currentGlucose';
 import type { SensorReading } from '@/domain/readings';
 import { findNewestReading, isBackfillTime, isLiveTime } from '@/domain/sensor';
-import { WritableState } from '@/domain/state';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import type { Trend } from '@/domain/trend';
 import type { ReadingBatch } from '@/platform/sensor/sensorSource';
@@ -19,20 +18,12 @@ const MAX_UNSAVED_READING_COUNT = 2880;
 
 /** Stores each batch, then passes its newest reading to the alerts and the live status. */
 export class ReadingIngestor {
-  /** Readings whose write failed. Each later batch retries them. */
-  readonly unsavedReadings: WritableState<readonly SensorReading[]>;
-
   constructor(
     private readonly context: ServiceContext,
     private readonly sensorState: SensorStateService,
     private readonly alerts: AlertService,
     private readonly liveStatus: LiveStatusService,
-  ) {
-    this.unsavedReadings = new WritableState<readonly SensorReading[]>(
-      [],
-      context.adapters.logError,
-    );
-  }
+  ) {}
 
   /** Everything before the first `await` is synchronous, so concurrent batches need no queue. */
   async ingestBatch(batch: ReadingBatch): Promise<{ isStored: boolean }> {
@@ -65,7 +56,7 @@ export class ReadingIngestor {
 
   /** Also retries the unsaved readings. Returns false when the write fails. */
   storeReadings(readings: readonly SensorReading[]): boolean {
-    const unsavedReadings = this.unsavedReadings.getState();
+    const unsavedReadings = this.sensorState.unsavedReadings.getState();
     const allReadings = [...unsavedReadings, ...readings];
     try {
       this.context.repository.readings.addReadings(allReadings);
@@ -73,11 +64,11 @@ export class ReadingIngestor {
       this.context.adapters.logError('store readings', error);
       // A RangeError reports an invalid reading, which would also fail every retry.
       if (!(error instanceof RangeError)) {
-        this.unsavedReadings.setState(allReadings.slice(-MAX_UNSAVED_READING_COUNT));
+        this.sensorState.unsavedReadings.setState(allReadings.slice(-MAX_UNSAVED_READING_COUNT));
       }
       return false;
     }
-    if (unsavedReadings.length > 0) this.unsavedReadings.setState([]);
+    if (unsavedReadings.length > 0) this.sensorState.unsavedReadings.setState([]);
     return true;
   }
 

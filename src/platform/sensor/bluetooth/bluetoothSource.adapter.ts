@@ -167,11 +167,11 @@ export class BluetoothSensorSource extends BaseSensorSource {
       setStatus: (status) => this.setStatus(status),
     });
     await this.session.openSession();
+    this.failureCount = 0;
     // `openSession` tolerates a failed backfill request, whose cause may be a disconnection.
-    if (!(await BleManager.isPeripheralConnected(sensor.deviceId, [CGM_SERVICE]))) {
+    if (!(await BleManager.isPeripheralConnected(sensor.deviceId))) {
       throw new Error(`Sensor ${sensor.deviceId} disconnected during set-up`);
     }
-    this.failureCount = 0;
   }
 
   private async handleFailure(error: unknown, attempt: symbol): Promise<void> {

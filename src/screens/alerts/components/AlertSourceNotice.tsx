@@ -1,0 +1,26 @@
+import { Notice } from '@/components';
+import { useAppNavigation } from '@/navigation/navigation';
+import { ConnectionNotices } from '@/screens/sensor/components/ConnectionNotices';
+import { HealthLimitNotice } from '@/screens/sensor/components/HealthLimitNotice';
+import { useConnection } from '@/screens/sensor/hooks/useConnection';
+
+/** Says when the source, or the lack of one, keeps alerts from firing. */
+export function AlertSourceNotice() {
+  const connection = useConnection();
+  const navigation = useAppNavigation();
+  if (!connection) {
+    return (
+      <Notice
+        title="Alerts need a sensor"
+        message="Finger pricks and imported readings never alert."
+        action={{ label: 'Connect a sensor', onPress: () => navigation.navigate('Sensor') }}
+      />
+    );
+  }
+  const isTimelyHealthSource = connection.selection.kind === 'health' && !connection.problem;
+  return isTimelyHealthSource ? (
+    <HealthLimitNotice />
+  ) : (
+    <ConnectionNotices connection={connection} />
+  );
+}
