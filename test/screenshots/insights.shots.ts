@@ -1,8 +1,8 @@
-import type { Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import type { ScenarioName } from '../../dev/scenarios/scenarios';
 import { defineScreenshot } from '../support/defineScreenshot';
-import { openTab } from '../support/openApp';
+import { openApp, openTab } from '../support/openApp';
 
 const ALL_AMOUNTS: ScenarioName[] = ['type1', 'sparse', 'empty'];
 
@@ -78,3 +78,38 @@ defineScreenshot('insights-report-error', { scenario: 'type2' }, async (page) =>
   });
   await page.getByRole('button', { name: 'Share PDF' }).click();
 });
+
+defineScreenshot(
+  'insights-meal-response',
+  { scenario: 'type1', fullLength: false },
+  async (page) => {
+    await openTab(page, 'Diary');
+    await page
+      .getByRole('button', { name: /Breakfast/ })
+      .first()
+      .click();
+    await page.getByRole('img', { name: /^Glucose after this meal/ }).scrollIntoViewIfNeeded();
+  },
+);
+
+for (const scenario of ['type1', 'type2', 'sparse'] as const) {
+  defineScreenshot(`insights-food-response-${scenario}`, { scenario }, async (page) => {
+    await openTab(page, 'Settings');
+    await page.getByRole('button', { name: /^(Saved )?foods/i }).click();
+    await page.getByRole('button', { name: /^Porridge/ }).click();
+  });
+}
+
+for (const scenario of ['type1', 'type2', 'empty'] as const) {
+  test(`report-${scenario}`, async ({ page }) => {
+    await openApp(page, { scenario });
+    const html = await page.evaluate(() => {
+      const { insights, report } = window.evenday.services;
+      return report.createReportHtml(insights.getInsights(30), '');
+    });
+    await page.goto('about:blank');
+    await page.setContent(html);
+    await expect(page.getByRole('heading', { name: 'Diabetes report' })).toBeVisible();
+    await page.pdf({ path: `screenshots/report-${scenario}.pdf`, preferCSSPageSize: true });
+  });
+}

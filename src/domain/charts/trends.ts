@@ -1,6 +1,12 @@
 import type { EntryOf } from '../entries';
 import { formatCount, type Formatter } from '../formatter';
-import type { DailySeries, DailyValue, Intake, Vitals } from '../statistics/dailyValues';
+import {
+  type DailySeries,
+  type DailyValue,
+  getMeanInsulinUnits,
+  type Intake,
+  type Vitals,
+} from '../statistics/dailyValues';
 import type { Period } from '../statistics/period';
 import { getLocalDayIndex } from '../time';
 import { convertFromA1cPercent, convertFromKg } from '../units';
@@ -104,7 +110,7 @@ const SINGLE_SERIES_TRENDS = {
   carbsG: { title: 'Carbohydrates', unit: 'g', style: 'bars', color: 'carbs' },
 } as const;
 
-export function createSeriesTrend(
+function createSeriesTrend(
   key: keyof typeof SINGLE_SERIES_TRENDS,
   series: DailySeries,
   period: Period,
@@ -124,21 +130,18 @@ export function createSeriesTrend(
   );
 }
 
-export function createInsulinTrend(
-  intake: Intake,
-  period: Period,
-  formatter: Formatter,
-): Trend | null {
-  const { insulinUnits, basalUnits, bolusUnits } = intake;
-  if (insulinUnits.mean === null) return null;
+function createInsulinTrend(intake: Intake, period: Period, formatter: Formatter): Trend | null {
+  const { basalUnits, bolusUnits } = intake;
+  const meanUnits = getMeanInsulinUnits(intake);
+  if (meanUnits === null) return null;
   const allLayers: DailyLayer[] = [
     { label: 'Basal', days: basalUnits.days, color: 'insulin', opacity: 0.4 },
     { label: 'Bolus', days: bolusUnits.days, color: 'insulin' },
   ];
   const layers = allLayers.filter((layer) => layer.days.length > 0);
-  const value = formatter.formatNumber(insulinUnits.mean, 1);
+  const value = formatter.formatNumber(meanUnits, 1);
   return createTrend(
-    { title: 'Insulin', value, unit: 'u', caption: describeAverage(insulinUnits) },
+    { title: 'Insulin', value, unit: 'u', caption: 'Daily average' },
     {
       style: 'bars',
       layers,

@@ -52,7 +52,6 @@ export function calculateIntake(entries: readonly Entry[]) {
       (dose) => (dose.kind === 'basal' ? dose.units : null),
       calculateSum,
     ),
-    insulinUnits: aggregateByDay(doses, (dose) => dose.units, calculateSum),
     carbsG: aggregateByDay(meals, (meal) => meal.carbsG, calculateSum),
     kcal: aggregateByDay(meals, (meal) => meal.kcal, calculateSum),
     proteinG: aggregateByDay(meals, (meal) => meal.proteinG, calculateSum),
@@ -94,6 +93,12 @@ export function calculateVitals(entries: readonly Entry[], healthDays: readonly 
     activityMin: mergeHealthDays(activityMin, healthDays, 'activityMinutes', mergeActivity),
     steps: mergeHealthDays(steps, healthDays, 'steps', mergeActivity),
   };
+}
+
+/** The daily bolus average plus the daily basal average; null when no dose is logged. */
+export function getMeanInsulinUnits({ bolusUnits, basalUnits }: Intake): number | null {
+  if (bolusUnits.mean === null && basalUnits.mean === null) return null;
+  return (bolusUnits.mean ?? 0) + (basalUnits.mean ?? 0);
 }
 
 export type Intake = ReturnType<typeof calculateIntake>;

@@ -8,6 +8,7 @@ import {
 import { convertMgdlToMmol } from '../units';
 import type { GlucoseInsights, PeriodChange } from './glucoseInsights';
 import type { RangeGoal } from './goals';
+import type { ReadingGroup } from './manualReadings';
 import type { Pattern } from './patterns';
 import type { Period } from './period';
 import type { BlockRatio } from './ratio';
@@ -15,7 +16,7 @@ import type { BlockRatio } from './ratio';
 // The wording that the screens and the report share.
 
 export const A1C_UNAVAILABLE_MESSAGE = 'Not enough sensor data (need 14 days)';
-export const RATIO_UNAVAILABLE_MESSAGE = 'Need more data';
+const RATIO_UNAVAILABLE_MESSAGE = 'Need more data';
 export const EPISODE_KIND_LABELS = { low: 'Low', high: 'High' };
 /** Stands for a figure that has no data, which is never shown as 0. */
 export const MISSING_VALUE = '—';
@@ -53,6 +54,18 @@ export function describeSource({ sensor, summary }: GlucoseInsights): string {
   if (!sensor) return formatCount(summary.readingCount, 'finger prick');
   const { coveragePercent } = sensor;
   return `Sensor, ${coveragePercent < 1 ? '<1' : Math.round(coveragePercent)} % covered`;
+}
+
+/** "5.6 to 8.6", or the value of a single reading. */
+export function describeReadingSpan(
+  { lowest, highest }: ReadingGroup<unknown>,
+  formatter: Formatter,
+): string {
+  const [lowestText, highestText] = [
+    formatter.formatGlucoseValue(lowest),
+    formatter.formatGlucoseValue(highest),
+  ];
+  return lowestText === highestText ? lowestText : `${lowestText} to ${highestText}`;
 }
 
 export function describeGoal({ direction, limitPercent }: RangeGoal): string {

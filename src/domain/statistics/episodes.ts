@@ -17,12 +17,10 @@ export interface Episode extends ZonedTime {
   extreme: GlucoseValue;
 }
 
-/** Consecutive readings on the same side of a threshold, without a gap. */
+/** Consecutive readings of a series; both indexes are included. */
 interface Run {
   firstIndex: number;
   lastIndex: number;
-  isBeyond: boolean;
-  isAfterGap: boolean;
 }
 
 const OUT_OF_RANGE_FLAGS = {
@@ -30,27 +28,31 @@ const OUT_OF_RANGE_FLAGS = {
   high: SERIES_FLAGS.indexOf('aboveRange'),
 };
 
-function splitIntoRuns(series: GlucoseSeries, kind: EpisodeKind, target: TargetRange): Run[] {
-  const { length, timesSeconds, valuesMgdl, flags, weights } = series;
+function isAfterGap({ timesSeconds, weights }: GlucoseSeries, index: number): boolean {
+  return timesSeconds[index]! - timesSeconds[index - 1]! - weights[index - 1]! > MAX_GAP_SECONDS;
+}
+
+/** The runs of readings beyond the target. A gap ends a run. */
+function findRunsBeyondTarget(
+  series: GlucoseSeries,
+  kind: EpisodeKind,
+  target: TargetRange,
+): Run[] {
+  const { length, valuesMgdl, flags } = series;
   const { lowMgdl, highMgdl } = target;
   const outOfRangeFlag = OUT_OF_RANGE_FLAGS[kind];
   const isLowKind = kind === 'low';
   const runs: Run[] = [];
   let run: Run | undefined;
-  let gapStartSeconds = 0;
   for (let index = 0; index < length; index++) {
-    const timeSeconds = timesSeconds[index]!;
-    const isAfterGap = timeSeconds - gapStartSeconds > MAX_GAP_SECONDS;
-    const isBeyond =
-      (isLowKind ? valuesMgdl[index]! < lowMgdl : valuesMgdl[index]! > highMgdl) ||
-      flags[index] === outOfRangeFlag;
-    if (run && !isAfterGap && run.isBeyond === isBeyond) {
+    const isInside = isLowKind ? valuesMgdl[index]! >= lowMgdl : valuesMgdl[index]! <= highMgdl;
+    if (isInside && flags[index] !== outOfRangeFlag) continue;
+    if (run?.lastIndex === index - 1 && !isAfterGap(series, index)) {
       run.lastIndex = index;
     } else {
-      run = { firstIndex: index, lastIndex: index, isBeyond, isAfterGap };
+      run = { firstIndex: index, lastIndex: index };
       runs.push(run);
     }
-    gapStartSeconds = timeSeconds + weights[index]!;
   }
   return runs;
 }
@@ -61,23 +63,24 @@ function measureMinutes({ timesSeconds, weights }: GlucoseSeries, run: Run): num
   return Math.round((endSeconds - timesSeconds[run.firstIndex]!) / 60);
 }
 
+/** Whether only a short stay inside the target, and no gap, separates the two runs. */
+function isContinuation(series: GlucoseSeries, earlier: Run, later: Run): boolean {
+  const inside = { firstIndex: earlier.lastIndex + 1, lastIndex: later.firstIndex - 1 };
+  if (isAfterGap(series, inside.firstIndex) || isAfterGap(series, later.firstIndex)) return false;
+  return measureMinutes(series, inside) < EPISODE_MINUTES;
+}
+
 function mergeEpisodeRuns(
   series: GlucoseSeries,
   runs: readonly Run[],
   minimumMinutes: number,
 ): Run[] {
   const episodeRuns: Run[] = [];
-  let openRun: Run | null = null;
   for (const run of runs) {
-    const minutes = measureMinutes(series, run);
-    if (run.isAfterGap || (!run.isBeyond && minutes >= EPISODE_MINUTES)) openRun = null;
-    if (!run.isBeyond) continue;
-    if (openRun) {
-      openRun.lastIndex = run.lastIndex;
-    } else if (minutes >= minimumMinutes) {
-      openRun = { ...run };
-      episodeRuns.push(openRun);
-    }
+    const lastEpisode = episodeRuns.at(-1);
+    if (lastEpisode && isContinuation(series, lastEpisode, run))
+      lastEpisode.lastIndex = run.lastIndex;
+    else if (measureMinutes(series, run) >= minimumMinutes) episodeRuns.push({ ...run });
   }
   return episodeRuns;
 }
@@ -104,7 +107,7 @@ export function findEpisodesOfKind(
   target: TargetRange,
   minimumMinutes = EPISODE_MINUTES,
 ): Episode[] {
-  const runs = splitIntoRuns(series, kind, target);
+  const runs = findRunsBeyondTarget(series, kind, target);
   return mergeEpisodeRuns(series, runs, minimumMinutes).map((run) => ({
     kind,
     timeMs: series.timesSeconds[run.firstIndex]! * SECOND_MS,

@@ -1,5 +1,5 @@
 import { formatCount, type Formatter } from '../formatter';
-import type { DailySeries, Intake } from './dailyValues';
+import type { Intake } from './dailyValues';
 import {
   describeInRangeChange,
   describeMeanChange,
@@ -10,6 +10,8 @@ import {
 import type { GlucoseInsights, SensorInsights } from './glucoseInsights';
 import { MAX_CV_GOAL_PERCENT, TIGHT_TARGET } from './goals';
 import type { Period } from './period';
+
+export const CV_LABEL = 'Variability (CV)';
 
 /** A statistic as text, with one plain sentence on what it means. */
 export interface Figure {
@@ -42,7 +44,7 @@ function listSensorFigures(sensor: SensorInsights, formatter: Formatter): Figure
         : 'Glucose management indicator: the average on the HbA1c scale.',
     ),
     createFigure(
-      'Variability (CV)',
+      CV_LABEL,
       cvPercent === null ? null : formatter.formatFixed(cvPercent, 1),
       '%',
       `How far readings spread around the average. Goal: at most ${MAX_CV_GOAL_PERCENT} %.`,
@@ -92,14 +94,6 @@ export function listChangeFigures(
   ];
 }
 
-export function formatDailyMean(
-  series: DailySeries,
-  fractionDigits: number,
-  formatter: Formatter,
-): string {
-  return series.mean === null ? MISSING_VALUE : formatter.formatNumber(series.mean, fractionDigits);
-}
-
 const INTAKE_DEFINITIONS: [
   key: keyof Intake,
   label: string,
@@ -120,9 +114,9 @@ export function listIntakeFigures(intake: Intake, formatter: Formatter): Figure[
     ([key, label, unit, fractionDigits]) =>
       createFigure(
         label,
-        formatDailyMean(intake[key], fractionDigits, formatter),
+        formatter.formatNumber(intake[key].mean!, fractionDigits),
         unit,
-        `Over ${formatCount(intake[key].days.length, 'day')} with entries`,
+        `Logged on ${formatCount(intake[key].days.length, 'day')}`,
       ),
   );
 }

@@ -33,6 +33,30 @@ interface HourHistogram {
   dayIndexes: number[];
 }
 
+/**
+ * The index after the consecutive readings that share the local hour and the offset of the one at
+ * `startIndex`. Most hours hold as many readings as the previous one, so the search starts there.
+ */
+function findHourEndIndex(
+  series: GlucoseSeries,
+  startIndex: number,
+  hourEndSeconds: number,
+  expectedCount: number,
+): number {
+  const { length, timesSeconds, offsetsMinutes } = series;
+  const offsetMinutes = offsetsMinutes[startIndex];
+  let index = startIndex + expectedCount - 1;
+  if (offsetsMinutes[index] !== offsetMinutes || timesSeconds[index]! >= hourEndSeconds)
+    index = startIndex;
+  do index++;
+  while (
+    index < length &&
+    timesSeconds[index]! < hourEndSeconds &&
+    offsetsMinutes[index] === offsetMinutes
+  );
+  return index;
+}
+
 function buildHourHistograms(series: GlucoseSeries): HourHistogram[] {
   const { length, timesSeconds, offsetsMinutes, valuesMgdl, weights } = series;
   const histograms = Array.from({ length: 24 }, (): HourHistogram => ({
@@ -42,24 +66,30 @@ function buildHourHistograms(series: GlucoseSeries): HourHistogram[] {
   }));
   const maxBinMgdl = MAX_BIN_MGDL;
   let index = 0;
+  let readingCount = 1;
   while (index < length) {
-    // Each iteration takes the consecutive readings of one local hour.
-    const offsetMinutes = offsetsMinutes[index]!;
-    const hourIndex = Math.floor((timesSeconds[index]! + offsetMinutes * 60) / 3600);
-    const hourEndSeconds = (hourIndex + 1) * 3600 - offsetMinutes * 60;
+    const offsetSeconds = offsetsMinutes[index]! * 60;
+    const hourIndex = Math.floor((timesSeconds[index]! + offsetSeconds) / 3600);
+    const endIndex = findHourEndIndex(
+      series,
+      index,
+      (hourIndex + 1) * 3600 - offsetSeconds,
+      readingCount,
+    );
+    readingCount = endIndex - index;
+
     const dayIndex = Math.floor(hourIndex / 24);
     const histogram = histograms[hourIndex - dayIndex * 24]!;
     const { weightsByMgdl, dayIndexes } = histogram;
     let hourWeight = 0;
-    do {
+    for (; index < endIndex; index++) {
       const valueMgdl = valuesMgdl[index]!;
       const weight = weights[index]!;
       weightsByMgdl[valueMgdl < maxBinMgdl ? valueMgdl : maxBinMgdl]! += weight;
       hourWeight += weight;
-      index++;
-    } while (offsetsMinutes[index] === offsetMinutes && timesSeconds[index]! < hourEndSeconds);
+    }
     histogram.totalWeight += hourWeight;
-    if (dayIndexes[dayIndexes.length - 1] !== dayIndex) dayIndexes.push(dayIndex);
+    if (dayIndexes.at(-1) !== dayIndex) dayIndexes.push(dayIndex);
   }
   return histograms;
 }
@@ -70,17 +100,20 @@ function buildHourHistograms(series: GlucoseSeries): HourHistogram[] {
  */
 function scanHistogram(histogram: HourHistogram, totalWeightsByMgdl: Uint32Array): Percentiles {
   const { weightsByMgdl, totalWeight } = histogram;
+  const rankValuesMgdl: number[] = [];
   let valueMgdl = -1;
   let cumulativeWeight = 0;
-  const [p5 = 0, p25 = 0, p50 = 0, p75 = 0, p95 = 0] = [...PERCENTILE_RANKS, 100].map((rank) => {
-    const rankWeight = (totalWeight * rank) / 100;
+  for (const rank of [...PERCENTILE_RANKS, 100]) {
+    const rankWeight = Math.ceil((totalWeight * rank) / 100);
     while (cumulativeWeight < rankWeight) {
       const weight = weightsByMgdl[++valueMgdl]!;
+      if (weight === 0) continue;
       cumulativeWeight += weight;
       totalWeightsByMgdl[valueMgdl]! += weight;
     }
-    return valueMgdl;
-  });
+    rankValuesMgdl.push(valueMgdl);
+  }
+  const [p5 = 0, p25 = 0, p50 = 0, p75 = 0, p95 = 0] = rankValuesMgdl;
   return { p5, p25, p50, p75, p95 };
 }
 

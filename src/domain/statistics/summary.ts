@@ -41,10 +41,12 @@ export function summarizeDistribution(
   let sum = 0;
   let sumOfSquares = 0;
   for (let index = 0, { length } = weights; index < length; index++) {
-    const valueMgdl = valuesMgdl[index]!;
     const weight = weights[index]!;
-    sum += weight * valueMgdl;
-    sumOfSquares += weight * valueMgdl * valueMgdl;
+    if (weight === 0) continue;
+    const valueMgdl = valuesMgdl[index]!;
+    const weightedValue = weight * valueMgdl;
+    sum += weightedValue;
+    sumOfSquares += weightedValue * valueMgdl;
     // Most readings are in range, and a call per reading is the main cost on an interpreter.
     if (valueMgdl >= lowMgdl && valueMgdl <= highMgdl) inRangeWeight += weight;
     else rangeWeights[classifyMgdl(valueMgdl, target)] += weight;

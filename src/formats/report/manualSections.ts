@@ -4,6 +4,7 @@ import { describeEntry, GLUCOSE_CONTEXT_LABELS } from '@/domain/entryTypes';
 import type { Formatter } from '@/domain/formatter';
 import { classifyGlucose, type GlucoseRange, type TargetRange } from '@/domain/glucose';
 import { groupItems } from '@/domain/statistics/aggregates';
+import { describeReadingSpan } from '@/domain/statistics/descriptions';
 import type { Insights } from '@/domain/statistics/insights';
 import type { ReadingGroup } from '@/domain/statistics/manualReadings';
 import { MEAL_BLOCKS } from '@/domain/statistics/ratio';
@@ -31,11 +32,11 @@ function renderGroupTable<Key extends string>(
   labels: Record<Key, string>,
   formatter: Formatter,
 ): Markup {
-  const rows = groups.map(({ key, readingCount, meanMmol, lowest, highest }) => [
-    labels[key],
-    readingCount,
-    `${formatter.formatGlucoseValue(lowest)} to ${formatter.formatGlucoseValue(highest)}`,
-    buildMarkup`<b>${formatter.formatGlucose(meanMmol)}</b>`,
+  const rows = groups.map((group) => [
+    labels[group.key],
+    group.readingCount,
+    describeReadingSpan(group, formatter),
+    buildMarkup`<b>${formatter.formatGlucose(group.meanMmol)}</b>`,
   ]);
   return buildMarkup`<div>${renderTable([heading, 'Readings', formatter.glucoseUnitLabel, 'Average'], rows, 'figures')}</div>`;
 }
@@ -48,7 +49,7 @@ export const FINGER_PRICK_SECTION: ReportSection = {
     return [
       isMeterUser(insights) &&
         renderChart(createManualReadingsChart(manual.readings, { target, formatter }), CHART_SIZE),
-      buildMarkup`<div class="columns">
+      buildMarkup`<div class="columns spaced">
         ${manual.contexts.length > 0 && renderGroupTable('Context', manual.contexts, GLUCOSE_CONTEXT_LABELS, formatter)}
         ${renderGroupTable('Part of the day', manual.blocks, MEAL_BLOCK_LABELS, formatter)}
       </div>`,

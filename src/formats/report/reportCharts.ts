@@ -12,7 +12,7 @@ export const PRINT_COLORS: Record<ChartColor, string> = {
   veryHighFill: '#b8470b',
   foreground: '#18181b',
   muted: '#52525b',
-  separator: '#a1a1aa',
+  separator: '#c4c4cb',
   insulin: '#0862be',
   carbs: '#7a3fd1',
 };

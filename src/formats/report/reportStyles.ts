@@ -24,6 +24,7 @@ export function renderStyles({ width, height, margin }: Paper): Markup {
     th, td { padding: 3px 8px 3px 0; border-bottom: 1px solid #d4d4d8; vertical-align: top; }
     .figures td:last-child, .figures th:last-child { padding-right: 0; text-align: right; white-space: nowrap; }
     .even, .logbook, .entries { table-layout: fixed; }
+    .spaced { margin-top: 8px; }
     .logbook { font-size: 10px; }
     .logbook th:first-child { width: 72px; }
     .entries th:nth-child(-n + 3) { width: 19%; }
@@ -33,7 +34,7 @@ export function renderStyles({ width, height, margin }: Paper): Markup {
     .ranges > svg { flex: none; width: 30px; margin-top: 20px; }
     .days { display: flex; gap: 5px; margin-top: 4px; }
     .days > div { flex: 1; min-width: 0; font-size: 9px; white-space: nowrap; }
-    .days p { display: flex; justify-content: space-between; margin: 0; }
+    .days p { display: flex; gap: 5px; margin: 0; }
     .days svg { border: 1px solid #d4d4d8; }
     figure { margin: 8px 0 0; }
     svg { display: block; width: 100%; }

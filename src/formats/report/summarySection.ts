@@ -7,8 +7,9 @@ import {
   describeRangeBounds,
   describeSource,
 } from '@/domain/statistics/descriptions';
-import { listGlucoseFigures } from '@/domain/statistics/figures';
+import { CV_LABEL, listGlucoseFigures } from '@/domain/statistics/figures';
 import type { GlucoseInsights } from '@/domain/statistics/glucoseInsights';
+import { MAX_CV_GOAL_PERCENT } from '@/domain/statistics/goals';
 import type { Insights } from '@/domain/statistics/insights';
 import { formatRangePercent } from '@/domain/statistics/summary';
 import { getLocalDayIndex } from '@/domain/time';
@@ -73,15 +74,18 @@ function listA1cRows({ a1c, glucose }: Insights, formatter: Formatter): MarkupVa
 
 function renderGoals({ sensor }: GlucoseInsights, formatter: Formatter): MarkupValue {
   if (!sensor)
-    return renderNote(
-      'Each finger prick counts equally, so these describe only the moments of testing.',
-    );
-  if (sensor.goals.length === 0) return null;
-  const goals = sensor.goals.map(
+    return renderNote('Finger pricks count equally and describe only the moments of testing.');
+  const { goals } = sensor;
+  if (goals.length === 0) return null;
+  const cells = goals.map(
     (goal) =>
-      `${goal.label.toLowerCase()} ${formatter.formatFixed(goal.percent, 1)} % (${describeGoal(goal)})`,
+      buildMarkup`<b>${formatter.formatFixed(goal.percent, 1)} %</b> <small>goal ${describeGoal(goal)}</small>`,
   );
-  return renderNote(`With consensus goals: ${goals.join(', ').replaceAll(' %', '\u00a0%')}.`);
+  return renderTable(
+    goals.map((goal) => goal.label),
+    [cells],
+    'even spaced',
+  );
 }
 
 export const SUMMARY_SECTION: ReportSection = {
@@ -91,13 +95,15 @@ export const SUMMARY_SECTION: ReportSection = {
   render(insights, formatter) {
     const glucose = insights.glucose!;
     const figureRows = listGlucoseFigures(glucose, formatter).map(({ label, value, unit }) => [
-      label,
+      label === CV_LABEL
+        ? buildMarkup`${label} <small>goal at most ${MAX_CV_GOAL_PERCENT} %</small>`
+        : label,
       buildMarkup`<b>${value} ${unit}</b>`,
     ]);
     const rows = [...figureRows, ...listA1cRows(insights, formatter)];
     return buildMarkup`<div class="columns">
       <div>${renderTable([describeSource(glucose), ''], rows, 'figures')}</div>
-      <div>${renderRanges(glucose, insights, formatter)}${renderGoals(glucose, formatter)}</div>
-    </div>`;
+      <div>${renderRanges(glucose, insights, formatter)}</div>
+    </div>${renderGoals(glucose, formatter)}`;
   },
 };

@@ -3,6 +3,7 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import { Card, ChartCard, EmptyState, Screen, Text } from '@/components';
 import { GLUCOSE_CONTEXT_LABELS } from '@/domain/entryTypes';
 import { formatCount } from '@/domain/formatter';
+import { describeReadingSpan } from '@/domain/statistics/descriptions';
 import type { ReadingGroup } from '@/domain/statistics/manualReadings';
 import { MEAL_BLOCK_LABELS } from '@/domain/time';
 import { openEntrySheet } from '@/stores/entrySheet.store';
@@ -22,19 +23,15 @@ function GroupList<Key extends string>({ groups, labels }: GroupListProps<Key>) 
   const formatter = useFormatter();
   return (
     <FigureList>
-      {groups.map(({ key, readingCount, meanMmol, lowest, highest }) => {
-        const count = formatCount(readingCount, 'reading');
-        const span = `${formatter.formatGlucoseValue(lowest)} to ${formatter.formatGlucoseValue(highest)}`;
-        return (
-          <FigureRow
-            key={key}
-            label={labels[key]}
-            explanation={readingCount > 1 ? `${count}, ${span}` : count}
-            value={formatter.formatGlucose(meanMmol)}
-            unit={formatter.glucoseUnitLabel}
-          />
-        );
-      })}
+      {groups.map((group) => (
+        <FigureRow
+          key={group.key}
+          label={labels[group.key]}
+          explanation={`${formatCount(group.readingCount, 'reading')}, ${describeReadingSpan(group, formatter)}`}
+          value={formatter.formatGlucose(group.meanMmol)}
+          unit={formatter.glucoseUnitLabel}
+        />
+      ))}
     </FigureList>
   );
 }

@@ -79,8 +79,9 @@ export function RatioDetailScreen() {
           value={formatRatio(ratio, formatter)}
         />
         <Text variant="caption">
-          The carbohydrates you logged for each unit of bolus taken within 30 minutes of the meal.
-          It describes the past and is not a dose recommendation.
+          {ratio.gramsPerUnit === null
+            ? `A ratio appears once ${MIN_PAIR_COUNT} meals at this time of day have a bolus within 30 minutes.`
+            : 'The carbohydrates you logged for each unit of bolus taken within 30 minutes of the meal. It describes the past and is not a dose recommendation.'}
         </Text>
       </Card>
       {ratio.pairs.length > 0 && (

@@ -13,7 +13,7 @@ export function PatternText({ pattern }: { pattern: Pattern }) {
   return (
     <View className="flex-row items-center gap-3">
       <Icon icon={Repeat} tone={pattern.kind} size={18} />
-      <Text variant="label" className="flex-1">
+      <Text variant="label" className="flex-1 font-normal">
         {describePattern(pattern, useFormatter())}
       </Text>
     </View>

@@ -11,8 +11,10 @@ import { useProfile } from '@/stores/useProfile';
 
 import { A1cCard } from './A1cCard';
 
+const MAX_DAYS_WITHOUT_YEAR = 330;
+
 function describeAverage({ change, sensor }: GlucoseInsights, formatter: Formatter): string {
-  if (change) return `${describeMeanChange(change, formatter)} from before`;
+  if (change) return `${describeMeanChange(change, formatter)} vs previous`;
   return sensor ? 'From the sensor' : 'From finger pricks';
 }
 
@@ -22,7 +24,7 @@ function describeLatestLab({ a1c, period }: Insights, formatter: Formatter): str
   const dayIndex = getLocalDayIndex(labResult);
   const date = formatter.formatDate(
     dayIndex,
-    period.lastDayIndex - dayIndex < 330 ? 'dayMonth' : 'dayMonthYear',
+    period.lastDayIndex - dayIndex < MAX_DAYS_WITHOUT_YEAR ? 'dayMonth' : 'dayMonthYear',
   );
   return `Lab ${formatter.formatA1c(labResult.percent)} ${formatter.a1cUnitLabel}, ${date}`;
 }

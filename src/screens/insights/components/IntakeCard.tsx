@@ -1,12 +1,14 @@
 import { ChartCard, StatColumns } from '@/components';
-import type { Intake } from '@/domain/statistics/dailyValues';
+import { getMeanInsulinUnits, type Intake } from '@/domain/statistics/dailyValues';
 import { useFormatter } from '@/stores/useFormatter';
 
 const COLUMNS = [
   { key: 'bolusUnits', label: 'Bolus', unit: 'u', fractionDigits: 1 },
   { key: 'basalUnits', label: 'Basal', unit: 'u', fractionDigits: 1 },
   { key: 'carbsG', label: 'Carbs', unit: 'g', fractionDigits: 0 },
+  { key: 'kcal', label: 'Energy', unit: 'kcal', fractionDigits: 0 },
 ] as const;
+const MAX_COLUMN_COUNT = 3;
 
 /** Renders nothing when no insulin and no food is logged. */
 export function IntakeCard({ intake, onPress }: { intake: Intake; onPress: () => void }) {
@@ -20,11 +22,11 @@ export function IntakeCard({ intake, onPress }: { intake: Intake; onPress: () =>
   if (stats.length === 0) return null;
   return (
     <ChartCard
-      title={intake.insulinUnits.mean === null ? 'Food' : 'Insulin and food'}
+      title={getMeanInsulinUnits(intake) === null ? 'Food' : 'Insulin and food'}
       caption="Daily average"
       onPress={onPress}
     >
-      <StatColumns stats={stats} />
+      <StatColumns stats={stats.slice(0, MAX_COLUMN_COUNT)} />
     </ChartCard>
   );
 }

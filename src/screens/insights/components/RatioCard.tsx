@@ -1,7 +1,7 @@
 import { ChartCard } from '@/components';
 import { formatCount } from '@/domain/formatter';
 import { formatRatio } from '@/domain/statistics/descriptions';
-import { type BlockRatio, MIN_PAIR_COUNT } from '@/domain/statistics/ratio';
+import type { BlockRatio } from '@/domain/statistics/ratio';
 import { MEAL_BLOCK_LABELS } from '@/domain/time';
 import { useAppNavigation } from '@/navigation/navigation';
 import { useFormatter } from '@/stores/useFormatter';
@@ -9,9 +9,7 @@ import { useFormatter } from '@/stores/useFormatter';
 import { FigureList, FigureRow } from './FigureRow';
 
 export function describePairCount({ pairs }: BlockRatio): string {
-  return pairs.length < MIN_PAIR_COUNT
-    ? `${pairs.length} of ${MIN_PAIR_COUNT} meals with a bolus`
-    : `${formatCount(pairs.length, 'meal')} with a bolus`;
+  return `${pairs.length === 0 ? 'No meals' : formatCount(pairs.length, 'meal')} with a bolus`;
 }
 
 export function RatioCard({ ratios }: { ratios: readonly BlockRatio[] }) {
