@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { isStaleTime } from './currentGlucose';
+import { getEffectiveMgdl } from './glucose';
 import type { SensorReading } from './readings';
-import { FUTURE_TOLERANCE_MS } from './time';
+import { FUTURE_TOLERANCE_MS, isInTimeRange } from './time';
 
 export const sourceSelectionSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('bluetooth'), deviceId: z.string(), name: z.string() }),
@@ -55,6 +56,17 @@ export function getSensorStatus(
 ): SensorStatus {
   if (!selection) return 'disconnected';
   return lastReadingMs !== null && isLiveTime(lastReadingMs, nowMs) ? 'connected' : 'stale';
+}
+
+const PLAUSIBLE_TIME_RANGE = { startMs: Date.UTC(2000, 0), endMs: Date.UTC(2100, 0) };
+
+/** Sensors and apps use values outside these limits as placeholders and status codes. */
+export function isPlausibleMgdl(valueMgdl: number): boolean {
+  return valueMgdl >= 13 && valueMgdl <= 1000;
+}
+
+export function isPlausibleReading({ glucose, timeMs }: SensorReading): boolean {
+  return isPlausibleMgdl(getEffectiveMgdl(glucose)) && isInTimeRange(timeMs, PLAUSIBLE_TIME_RANGE);
 }
 
 /** Under 15 minutes old, and not in the future. */

@@ -76,6 +76,10 @@ export class FakeNotifications implements Notifications {
     return () => void this.listeners.delete(listener);
   }
 
+  listDeliveredChannels(): NotificationChannel[] {
+    return this.delivered.map(({ channel }) => channel);
+  }
+
   async emitResponse(notification: LocalNotification, action: NotificationResponse['action']) {
     const response = { notificationId: notification.id, data: notification.data, action };
     await Promise.all([...this.listeners].map((listener) => listener(response)));

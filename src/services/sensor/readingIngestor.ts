@@ -1,6 +1,6 @@
 import { getCurrentGlucose } from '@/domain/currentGlucose';
-import type { SensorReading } from '@/domain/readings';
-import { findNewestReading, isBackfillTime, isLiveTime } from '@/domain/sensor';
+import { ReadingSet, type SensorReading } from '@/domain/readings';
+import { findNewestReading, isBackfillTime, isLiveTime, isPlausibleReading } from '@/domain/sensor';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import type { Trend } from '@/domain/trend';
 import type { ReadingBatch } from '@/platform/sensor/sensorSource';
@@ -16,6 +16,15 @@ const TREND_HISTORY_MS = 20 * MINUTE_MS;
 // Two days of a one-minute sensor. Older readings are fetched again by backfill.
 const MAX_UNSAVED_READING_COUNT = 2880;
 
+function removeDuplicates(readings: readonly SensorReading[]): SensorReading[] {
+  const knownReadings = new ReadingSet();
+  return readings.filter((reading) => {
+    const isNew = !knownReadings.has(reading);
+    if (isNew) knownReadings.add(reading);
+    return isNew;
+  });
+}
+
 /** Stores each batch, then passes its newest reading to the alerts and the live status. */
 export class ReadingIngestor {
   constructor(
@@ -28,10 +37,11 @@ export class ReadingIngestor {
   /** Everything before the first `await` is synchronous, so concurrent batches need no queue. */
   async ingestBatch(batch: ReadingBatch): Promise<{ isStored: boolean }> {
     const nowMs = this.context.adapters.clock.getTimeMs();
-    const isStored = this.storeReadings(batch.readings);
+    const readings = batch.readings.filter(isPlausibleReading);
+    const isStored = this.storeReadings(readings);
     // The alert candidate comes from the batch, not from storage: it must alert even when its
     // write failed or it duplicates an imported reading.
-    const newest = findNewestReading(batch.readings, nowMs);
+    const newest = findNewestReading(readings, nowMs);
     const { latestReading } = this.sensorState.progress.getState();
     const latest = newest && !isBackfillTime(newest.timeMs, latestReading, nowMs) ? newest : null;
 
@@ -49,7 +59,7 @@ export class ReadingIngestor {
         this.runOutput('alert', () =>
           this.alerts.evaluateReading({ ...latest, trend: this.getTrend(latest) }),
         ),
-      batch.readings.length > 0 && this.runOutput('live status', () => this.liveStatus.refresh()),
+      readings.length > 0 && this.runOutput('live status', () => this.liveStatus.refresh()),
     ]);
     return { isStored };
   }
@@ -62,10 +72,8 @@ export class ReadingIngestor {
       this.context.repository.readings.addReadings(allReadings);
     } catch (error) {
       this.context.adapters.logError('store readings', error);
-      // A RangeError reports an invalid reading, which would also fail every retry.
-      if (!(error instanceof RangeError)) {
-        this.sensorState.unsavedReadings.setState(allReadings.slice(-MAX_UNSAVED_READING_COUNT));
-      }
+      const keptReadings = removeDuplicates(allReadings).slice(-MAX_UNSAVED_READING_COUNT);
+      this.sensorState.unsavedReadings.setState(keptReadings);
       return false;
     }
     if (unsavedReadings.length > 0) this.sensorState.unsavedReadings.setState([]);

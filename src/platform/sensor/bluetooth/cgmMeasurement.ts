@@ -1,4 +1,5 @@
 import { createGlucoseValue, type GlucoseValue } from '@/domain/glucose';
+import { isPlausibleMgdl } from '@/domain/sensor';
 import { classifyTrend, type Trend } from '@/domain/trend';
 import { convertMgdlToMmol } from '@/domain/units';
 
@@ -25,8 +26,6 @@ const WARNING_ABOVE_RANGE = 0x80;
 // The service does not report a sensor's measurement range; this is Accu-Chek SmartGuide's.
 const RANGE_MIN_MGDL = 40;
 const RANGE_MAX_MGDL = 400;
-const PLAUSIBLE_MIN_MGDL = 10;
-const PLAUSIBLE_MAX_MGDL = 1000;
 
 type OptionalFields = Partial<Record<(typeof OPTIONAL_FIELDS)[number]['name'], number>>;
 
@@ -51,8 +50,7 @@ function decodeGlucose(word: number, fields: OptionalFields): GlucoseValue | nul
     return createGlucoseValue(convertMgdlToMmol(RANGE_MAX_MGDL), 'aboveRange');
   }
   if (valueMgdl === null || status & (STATUS_MALFUNCTION | STATUS_DEVICE_FAULT)) return null;
-  const isPlausible = valueMgdl >= PLAUSIBLE_MIN_MGDL && valueMgdl <= PLAUSIBLE_MAX_MGDL;
-  return isPlausible ? createGlucoseValue(convertMgdlToMmol(valueMgdl)) : null;
+  return isPlausibleMgdl(valueMgdl) ? createGlucoseValue(convertMgdlToMmol(valueMgdl)) : null;
 }
 
 function parseRecord(record: Bytes, isCrcRequired: boolean): CgmMeasurement | null {

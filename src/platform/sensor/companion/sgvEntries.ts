@@ -2,14 +2,12 @@ import { z } from 'zod';
 
 import { createGlucoseValue, type GlucoseValue } from '@/domain/glucose';
 import type { SensorReading } from '@/domain/readings';
-import { COMPANION_APP_NAMES, type CompanionApp } from '@/domain/sensor';
+import { COMPANION_APP_NAMES, type CompanionApp, isPlausibleMgdl } from '@/domain/sensor';
 import { createZonedTime, SECOND_MS, type TimeZone } from '@/domain/time';
 import type { Trend } from '@/domain/trend';
 import { convertMgdlToMmol } from '@/domain/units';
 
 const MIN_DATE_MS = Date.UTC(2010, 0);
-const MAX_STATUS_CODE = 12;
-const MAX_PLAUSIBLE_MGDL = 1000;
 const RANGE_MIN_MGDL = 40;
 const XDRIP_ERROR_MGDL = 38;
 const XDRIP_RANGE_MAX_MGDL = 400;
@@ -17,7 +15,7 @@ const JUGGLUCO_RANGE_MAX_MGDL = 500;
 const JUGGLUCO_LOW_MGDL = 39;
 
 /** The apps' single arrow starts at 2 mg/dL/min, and their diagonal one at 1. */
-const TRENDS_BY_DIRECTION = new Map<unknown, Trend>([
+export const TRENDS_BY_DIRECTION = new Map<unknown, Trend>([
   ['DoubleUp', 'up2'],
   ['SingleUp', 'up2'],
   ['FortyFiveUp', 'up'],
@@ -70,7 +68,7 @@ function decodeJugglucoValue(sgv: number): GlucoseValue {
 
 /** Null for a status code, an error value or an implausible value. */
 export function decodeSgv(app: CompanionApp, sgv: number): GlucoseValue | null {
-  if (sgv <= MAX_STATUS_CODE || sgv > MAX_PLAUSIBLE_MGDL) return null;
+  if (!isPlausibleMgdl(sgv)) return null;
   return app === 'xdrip' ? decodeXdripValue(sgv) : decodeJugglucoValue(sgv);
 }
 
