@@ -1,7 +1,7 @@
 import type { Formatter } from '../formatter';
-import { createGlucoseValue, GLUCOSE_RANGES, type TargetRange } from '../glucose';
+import { createGlucoseValue, getEffectiveMgdl, GLUCOSE_RANGES, type TargetRange } from '../glucose';
 import { formatMgdl } from '../statistics/descriptions';
-import type { TimeRange } from '../time';
+import { MINUTE_MS, type TimeRange } from '../time';
 import { convertMgdlToMmol } from '../units';
 import {
   buildRectanglePath,
@@ -17,6 +17,8 @@ import {
   type GlucosePoint,
   type GlucoseScales,
 } from './glucosePlot';
+
+const MAX_JOINED_MS = 20 * MINUTE_MS;
 
 export interface GlucoseChartContext {
   target: TargetRange;
@@ -68,6 +70,17 @@ export function createGlucoseFrame(
       createValueLabel(formatMgdl(valueMgdl, formatter), scales.getY(valueMgdl), size),
     ),
   };
+}
+
+/** A line that breaks at each gap; a point without a neighbour becomes a dot. */
+export function buildTracePath(points: readonly GlucosePoint[], scales: GlucoseScales): string {
+  return points
+    .map(({ timeMs, glucose }, index) => {
+      const position = `${scales.getX(timeMs).toFixed(1)} ${scales.getY(getEffectiveMgdl(glucose)).toFixed(1)}`;
+      const spacingMs = Math.abs(timeMs - (points[index - 1]?.timeMs ?? Infinity));
+      return spacingMs <= MAX_JOINED_MS ? `L${position}` : `M${position}h0.01`;
+    })
+    .join('');
 }
 
 /** One shape per range that has points. */

@@ -1,40 +1,35 @@
-import { curveMonotoneX, line } from 'd3-shape';
-
 import { formatCount, formatDuration } from '../formatter';
 import { getEffectiveMgdl } from '../glucose';
 import { MEAL_RESPONSE_MINUTES, READING_TOLERANCE_MINUTES } from '../statistics/mealGlucose';
 import type { MealResponse, ResponsePoint } from '../statistics/mealResponse';
 import { MINUTE_MS } from '../time';
 import { type Chart, createTimeLabel, type Shape } from './drawing';
-import { createGlucoseFrame, createRangeDots, type GlucoseChartContext } from './glucoseFrame';
-import type { GlucoseScales } from './glucosePlot';
+import {
+  buildTracePath,
+  createGlucoseFrame,
+  createRangeDots,
+  type GlucoseChartContext,
+} from './glucoseFrame';
+import type { GlucosePoint } from './glucosePlot';
 
 // On this chart `timeMs` is the time since the meal.
 const RESPONSE_RANGE = {
   startMs: -READING_TOLERANCE_MINUTES * MINUTE_MS,
   endMs: MEAL_RESPONSE_MINUTES * MINUTE_MS,
 };
-const MAX_JOINED_MINUTES = 20;
 
 /** "At the meal", "10 min before" or "1 h 5 min after". */
-export function describeResponseTime({ minutes }: ResponsePoint): string {
+function describeResponseTime({ minutes }: ResponsePoint): string {
   if (Math.abs(minutes) < 1) return 'At the meal';
   return `${formatDuration(Math.abs(minutes) * MINUTE_MS)} ${minutes < 0 ? 'before' : 'after'}`;
 }
 
-/** A line that breaks at each gap; a point without a neighbour becomes a dot. */
-function buildCurvePath(points: readonly ResponsePoint[], scales: GlucoseScales): string {
-  const pointsAndGaps = points.flatMap((point, index) =>
-    point.minutes - (points[index - 1] ?? point).minutes > MAX_JOINED_MINUTES
-      ? [null, point]
-      : [point],
-  );
-  const buildLine = line<ResponsePoint | null>()
-    .defined((point) => point !== null)
-    .x((point) => scales.getX(point!.minutes * MINUTE_MS))
-    .y((point) => scales.getY(getEffectiveMgdl(point!.glucose)))
-    .curve(curveMonotoneX);
-  return (buildLine(pointsAndGaps) ?? '').replaceAll('Z', 'h0.01');
+function listPlotPoints({ points }: MealResponse): GlucosePoint[] {
+  return points.map(({ minutes, glucose }) => ({
+    timeMs: minutes * MINUTE_MS,
+    offsetMinutes: 0,
+    glucose,
+  }));
 }
 
 /** The first response is drawn in range colours and has the cursor; the others lie behind it. */
@@ -63,16 +58,11 @@ export function createResponseChart(
         color: 'carbs',
         strokeWidth: 1.5,
       };
-      const earlierCurves = earlier.map(({ points, source }): Shape => ({
-        path: buildCurvePath(points, scales),
+      const earlierCurves = earlier.map((response): Shape => ({
+        path: buildTracePath(listPlotPoints(response), scales),
         color: 'muted',
         opacity: 0.45,
-        strokeWidth: source === 'sensor' ? 1.5 : 6,
-      }));
-      const dots = latest.points.map(({ minutes, glucose }) => ({
-        timeMs: minutes * MINUTE_MS,
-        offsetMinutes: 0,
-        glucose,
+        strokeWidth: response.source === 'sensor' ? 1.5 : 6,
       }));
       const timeLabels = [0, 1, 2, 3].map((hour) =>
         createTimeLabel(
@@ -87,7 +77,12 @@ export function createResponseChart(
           ...frame.gridLines,
           mealLine,
           ...earlierCurves,
-          ...createRangeDots(dots, scales, target, latest.source === 'sensor' ? 4.5 : 9),
+          ...createRangeDots(
+            listPlotPoints(latest),
+            scales,
+            target,
+            latest.source === 'sensor' ? 4.5 : 9,
+          ),
         ],
         labels: [...frame.labels, ...timeLabels],
         stops: latest.points.map((point) => ({

@@ -2,7 +2,7 @@ import { area, curveMonotoneX, line } from 'd3-shape';
 
 import type { EntryOf } from '../entries';
 import { formatCount, type Formatter } from '../formatter';
-import { getEffectiveMgdl, type TargetRange } from '../glucose';
+import { classifyGlucose, getEffectiveMgdl, type TargetRange } from '../glucose';
 import { formatMgdl, formatMgdlSpan } from '../statistics/descriptions';
 import type { Percentiles, ProfileHour } from '../statistics/hourlyProfile';
 import { getSeriesGlucose, type GlucoseSeries } from '../statistics/series';
@@ -17,6 +17,7 @@ import {
 } from '../time';
 import { type Chart, createTimeLabel, type Label, type Shape, type Size } from './drawing';
 import {
+  buildTracePath,
   createGlucoseFrame,
   createRangeDots,
   createScalesForValues,
@@ -164,8 +165,12 @@ export function drawDayThumbnail(
     });
     points.push({ timeMs, offsetMinutes: 0, glucose: getSeriesGlucose(series, index) });
   }
+  const outsidePoints = points.filter(
+    ({ glucose }) => classifyGlucose(glucose, target) !== 'inRange',
+  );
   return [
     createTargetBand(scales, target, size.width),
-    ...createRangeDots(points, scales, target, 1.6),
+    { path: buildTracePath(points, scales), color: 'foreground', strokeWidth: 0.9 },
+    ...createRangeDots(outsidePoints, scales, target, 1.8),
   ];
 }

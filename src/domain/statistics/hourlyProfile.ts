@@ -33,30 +33,6 @@ interface HourHistogram {
   dayIndexes: number[];
 }
 
-/**
- * The index after the consecutive readings that share the local hour and the offset of the one at
- * `startIndex`. Most hours hold as many readings as the previous one, so the search starts there.
- */
-function findHourEndIndex(
-  series: GlucoseSeries,
-  startIndex: number,
-  hourEndSeconds: number,
-  expectedCount: number,
-): number {
-  const { length, timesSeconds, offsetsMinutes } = series;
-  const offsetMinutes = offsetsMinutes[startIndex];
-  let index = startIndex + expectedCount - 1;
-  if (offsetsMinutes[index] !== offsetMinutes || timesSeconds[index]! >= hourEndSeconds)
-    index = startIndex;
-  do index++;
-  while (
-    index < length &&
-    timesSeconds[index]! < hourEndSeconds &&
-    offsetsMinutes[index] === offsetMinutes
-  );
-  return index;
-}
-
 function buildHourHistograms(series: GlucoseSeries): HourHistogram[] {
   const { length, timesSeconds, offsetsMinutes, valuesMgdl, weights } = series;
   const histograms = Array.from({ length: 24 }, (): HourHistogram => ({
@@ -66,30 +42,24 @@ function buildHourHistograms(series: GlucoseSeries): HourHistogram[] {
   }));
   const maxBinMgdl = MAX_BIN_MGDL;
   let index = 0;
-  let readingCount = 1;
   while (index < length) {
-    const offsetSeconds = offsetsMinutes[index]! * 60;
-    const hourIndex = Math.floor((timesSeconds[index]! + offsetSeconds) / 3600);
-    const endIndex = findHourEndIndex(
-      series,
-      index,
-      (hourIndex + 1) * 3600 - offsetSeconds,
-      readingCount,
-    );
-    readingCount = endIndex - index;
-
+    // Each iteration takes the consecutive readings of one local hour.
+    const offsetMinutes = offsetsMinutes[index]!;
+    const hourIndex = Math.floor((timesSeconds[index]! + offsetMinutes * 60) / 3600);
+    const hourEndSeconds = (hourIndex + 1) * 3600 - offsetMinutes * 60;
     const dayIndex = Math.floor(hourIndex / 24);
     const histogram = histograms[hourIndex - dayIndex * 24]!;
     const { weightsByMgdl, dayIndexes } = histogram;
     let hourWeight = 0;
-    for (; index < endIndex; index++) {
+    do {
       const valueMgdl = valuesMgdl[index]!;
       const weight = weights[index]!;
       weightsByMgdl[valueMgdl < maxBinMgdl ? valueMgdl : maxBinMgdl]! += weight;
       hourWeight += weight;
-    }
+      index++;
+    } while (offsetsMinutes[index] === offsetMinutes && timesSeconds[index]! < hourEndSeconds);
     histogram.totalWeight += hourWeight;
-    if (dayIndexes.at(-1) !== dayIndex) dayIndexes.push(dayIndex);
+    if (dayIndexes[dayIndexes.length - 1] !== dayIndex) dayIndexes.push(dayIndex);
   }
   return histograms;
 }
