@@ -297,6 +297,15 @@ describe('scheduleRecheck', () => {
     expect(await listScheduledTimes()).toEqual(expectedTimes);
   });
 
+  it('is not cancelled by a reading that was logged before the request', async () => {
+    const { reminders, fakes, logEntry } = await startReminders([]);
+    logEntry(treatment);
+    logEntry(buildEntry('glucose'));
+    fakes.clock.advanceTime(MINUTE_MS);
+    await reminders.scheduleRecheck(treatment.id);
+    expect(reminders.getRecheckTimeMs(treatment.id)).toBe(getTimeMs('12:16'));
+  });
+
   it('returns to the first recheck when a second treatment is undone', async () => {
     const { diary, reminders, fakes, logEntry, listScheduledTimes } = await startRecheck();
     fakes.clock.advanceTime(5 * MINUTE_MS);

@@ -1,7 +1,12 @@
 import { useEffect } from 'react';
 
+import { requestConfirmation } from '@/components';
 import type { ReminderTarget } from '@/domain/reminders';
-import { type EntrySheetRequest, openEntrySheet } from '@/stores/entrySheet.store';
+import {
+  type EntrySheetRequest,
+  openEntrySheet,
+  useEntrySheetStore,
+} from '@/stores/entrySheet.store';
 import { useServices } from '@/stores/ServicesContext';
 
 function createSheetRequest({ kind, medicationId, context }: ReminderTarget): EntrySheetRequest {
@@ -16,12 +21,25 @@ function createSheetRequest({ kind, medicationId, context }: ReminderTarget): En
   }
 }
 
+async function openReminderForm(target: ReminderTarget): Promise<void> {
+  if (useEntrySheetStore.getState().request) {
+    const isConfirmed = await requestConfirmation({
+      title: 'Close the open entry?',
+      message: 'It has not been saved. The reminder opens a new one.',
+      confirmLabel: 'Open reminder',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+  }
+  openEntrySheet(createSheetRequest(target));
+}
+
 /** Opens the pre-filled form when a reminder is tapped. */
 export function useReminderNavigation(): void {
   const { reminders } = useServices();
   useEffect(
-    () =>
-      reminders.subscribeToOpenedReminders((target) => openEntrySheet(createSheetRequest(target))),
+    () => reminders.subscribeToOpenedReminders((target) => void openReminderForm(target)),
     [reminders],
   );
 }

@@ -125,7 +125,7 @@ function planAfterMealReminder({ reminders, entries }: PlanInput): PlannedNotifi
   return [{ timeMs: meal.timeMs + delayMs, notification }];
 }
 
-/** The latest request whose treatment still exists, unless a later reading is no longer low. */
+/** The latest request whose treatment still exists, unless a reading logged since is not low. */
 export function findActiveRecheck({
   rechecks,
   entries,
@@ -134,11 +134,12 @@ export function findActiveRecheck({
   const findTreatment = ({ entryId }: Recheck) => entries.find(({ id }) => id === entryId);
   const recheck = rechecks.findLast(findTreatment);
   const treatment = recheck && findTreatment(recheck);
-  if (!treatment) return undefined;
+  if (!recheck || !treatment) return undefined;
   const reading = filterEntries(entries, 'glucose').at(-1);
   const hasRecovered =
     reading &&
     reading.timeMs >= treatment.timeMs &&
+    reading.updatedAtMs >= recheck.requestedAtMs &&
     !isLowRange(classifyGlucose(reading.glucose, target));
   return hasRecovered ? undefined : recheck;
 }
@@ -149,7 +150,7 @@ function planRecheck(input: PlanInput): PlannedNotification[] {
   const notification = createNotification(
     `recheck:${recheck.entryId}`,
     'Time to recheck your glucose',
-    `It is ${formatDuration(RECHECK_DELAY_MS)} since you treated a low. Tap to log a reading.`,
+    'You asked to be reminded after treating a low. Tap to log a reading.',
     { kind: 'glucose', medicationId: null, context: null },
   );
   return [
