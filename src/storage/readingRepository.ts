@@ -1,11 +1,11 @@
 import { getEffectiveMgdl } from '@/domain/glucose';
 import { DUPLICATE_WINDOW_MS, ReadingSet, type SensorReading } from '@/domain/readings';
 import { WritableState } from '@/domain/state';
+import { groupItems } from '@/domain/statistics/aggregates';
 import {
   concatenateSeries,
-  findSeriesIndex,
   type GlucoseSeries,
-  sliceSeries,
+  selectSeriesRange,
 } from '@/domain/statistics/series';
 import {
   compareByTime,
@@ -41,17 +41,6 @@ function normalizeReading(reading: SensorReading): SensorReading {
   }
   const wholeTimeMs = Math.floor(timeMs / SECOND_MS) * SECOND_MS;
   return wholeTimeMs === timeMs ? reading : { ...reading, timeMs: wholeTimeMs };
-}
-
-function groupByUtcDay(readings: readonly SensorReading[]): Map<number, SensorReading[]> {
-  const readingsByDay = new Map<number, SensorReading[]>();
-  for (const reading of readings) {
-    const dayIndex = getUtcDayIndex(reading.timeMs);
-    const dayReadings = readingsByDay.get(dayIndex);
-    if (dayReadings) dayReadings.push(reading);
-    else readingsByDay.set(dayIndex, [reading]);
-  }
-  return readingsByDay;
 }
 
 export class ReadingRepository {
@@ -96,8 +85,7 @@ export class ReadingRepository {
       const part = this.records.read(this.days.getKey(dayIndex), decodeDaySeries);
       if (part) parts.push(part);
     }
-    const series = concatenateSeries(parts);
-    return sliceSeries(series, findSeriesIndex(series, startMs), findSeriesIndex(series, endMs));
+    return selectSeriesRange(concatenateSeries(parts), { startMs, endMs });
   }
 
   /** The `readings` that duplicate no stored reading, deleted reading or earlier element. */
@@ -159,7 +147,9 @@ export class ReadingRepository {
   ): void {
     if (readings.length === 0) return;
     try {
-      for (const [dayIndex, dayReadings] of groupByUtcDay(readings)) {
+      for (const [dayIndex, dayReadings] of groupItems(readings, ({ timeMs }) =>
+        getUtcDayIndex(timeMs),
+      )) {
         const day = updateDay(this.readUtcDay(dayIndex), dayReadings);
         const isEmpty = day.readings.length + day.deletedReadings.length === 0;
         const text = isEmpty ? null : encodeReadingDay(day);
