@@ -8,7 +8,6 @@ import { useServiceState } from '@/stores/useServiceState';
 import type { Simulator, SimulatorRun } from '../simulator/Simulator';
 import { ClockSection } from './ClockSection';
 import { DeviceSection } from './DeviceSection';
-import { FilesSection } from './FilesSection';
 import { HealthSection } from './HealthSection';
 import { LiveStatusSection } from './LiveStatusSection';
 import { NotificationsSection } from './NotificationsSection';
@@ -30,7 +29,6 @@ export function SimulatorPanel({ simulator, run }: { simulator: Simulator; run: 
             <NotificationsSection services={startup.services} fakes={fakes} />
             <LiveStatusSection services={startup.services} fakes={fakes} />
             <HealthSection services={startup.services} fakes={fakes} />
-            <FilesSection services={startup.services} fakes={fakes} />
           </ServicesContext>
         )}
         <DeviceSection simulator={simulator} run={run} />

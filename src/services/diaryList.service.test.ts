@@ -95,7 +95,7 @@ describe('readDay', () => {
       buildReading(NOON_MS, 40, { flag: 'belowRange' }),
     ]);
 
-    expect(listLows()).toMatchObject([{ nadir: { flag: 'belowRange' } }]);
+    expect(listLows()).toMatchObject([{ extreme: { flag: 'belowRange' } }]);
   });
 
   it('lists a low that crosses midnight once, on the day of its start', () => {

@@ -1,5 +1,5 @@
 import type { Entry, EntryType } from '@/domain/entries';
-import type { SensorLow } from '@/domain/sensorLows';
+import type { Episode } from '@/domain/statistics/episodes';
 import type { GlucoseSummary } from '@/domain/statistics/summary';
 
 export interface DiaryFilter {
@@ -14,7 +14,7 @@ export const UNFILTERED: DiaryFilter = { type: null, searchText: '', newestDayIn
 
 export type DiaryRow = { key: string; dayIndex: number } & (
   | { kind: 'sensor'; summary: GlucoseSummary }
-  | { kind: 'low'; low: SensorLow }
+  | { kind: 'low'; low: Episode }
   | { kind: 'entry'; entry: Entry }
 );
 

@@ -1,7 +1,7 @@
 import type { Entry } from '@/domain/entries';
 import { getTargetRange } from '@/domain/profile';
 import { createEntryMatcher } from '@/domain/search';
-import { findSensorLows, type SensorLow } from '@/domain/sensorLows';
+import { type Episode, findEpisodesOfKind } from '@/domain/statistics/episodes';
 import { splitSeriesByLocalDay } from '@/domain/statistics/series';
 import { summarizeGlucose } from '@/domain/statistics/summary';
 import { compareByTime, DAY_MS, getLocalDayIndex } from '@/domain/time';
@@ -15,6 +15,9 @@ import {
   hasSearchText,
   includesSensorRows,
 } from './diaryDay';
+
+/** Insights counts lows from 15 minutes; the diary must not hide even a single low reading. */
+const MIN_LOW_MINUTES = 0;
 
 /** Builds the days of one filter. It caches, so it is valid only until the diary changes. */
 export class DiaryDayReader {
@@ -102,12 +105,14 @@ export class DiaryDayReader {
     if (!daySeries) return { summary: null, lows: [] };
     return {
       summary: summarizeGlucose(daySeries, target),
-      lows: findSensorLows(series, target).filter((low) => getLocalDayIndex(low) === dayIndex),
+      lows: findEpisodesOfKind(series, 'low', target, MIN_LOW_MINUTES).filter(
+        (low) => getLocalDayIndex(low) === dayIndex,
+      ),
     };
   }
 }
 
-function createRow(dayIndex: number, record: Entry | SensorLow): DiaryRow {
+function createRow(dayIndex: number, record: Entry | Episode): DiaryRow {
   return 'type' in record
     ? { kind: 'entry', key: `entry/${dayIndex}/${record.id}`, dayIndex, entry: record }
     : { kind: 'low', key: `low/${record.timeMs}`, dayIndex, low: record };

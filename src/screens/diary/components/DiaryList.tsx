@@ -95,6 +95,7 @@ export const DiaryList = memo(function DiaryList({ filter, onClearFilter }: Diar
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}
+      drawDistance={250}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       // The default keeps the first visible row in place, which would hide a new entry above it.

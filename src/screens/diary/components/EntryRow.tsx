@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react';
+import { memo, useState } from 'react';
 import type { AccessibilityActionEvent } from 'react-native';
 
 import type { Entry } from '@/domain/entries';
@@ -29,15 +29,15 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }) {
   const formatter = useFormatter();
   const target = getTargetRange(useProfile());
   const confirmDeletion = useDeleteEntry();
-  // The touch that ends a swipe must not also count as a tap.
-  const isDraggingRef = useRef(false);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   const { title, detail, value, unit } = describeEntry(entry, formatter);
   const { icon, tone } = getEntryAppearance(entry);
   const range = entry.type === 'glucose' ? classifyGlucose(entry.glucose, target) : undefined;
   const outOfTargetRange = range === 'inRange' ? undefined : range;
 
-  const editEntry = () => !isDraggingRef.current && openEntrySheet({ mode: 'edit', entry });
+  // The touch that ends a swipe must not also count as a tap.
+  const editEntry = () => !isSwiping && openEntrySheet({ mode: 'edit', entry });
   const repeatEntry = () => openEntrySheet({ mode: 'repeat', entry });
   const deleteEntry = () => void confirmDeletion(entry);
 
@@ -50,7 +50,8 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }) {
     <SwipeActions
       onRepeat={repeatEntry}
       onDelete={deleteEntry}
-      onDragChange={(isDragging) => (isDraggingRef.current = isDragging)}
+      isSwiping={isSwiping}
+      onSwipingChange={setIsSwiping}
     >
       <RowContent
         icon={icon}

@@ -8,37 +8,57 @@ import Swipeable, {
   SwipeDirection,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { Icon, type IconComponent, Text, TONE_CLASSES, type Tone } from '@/components';
+import { Icon, Text, TONE_CLASSES } from '@/components';
 
 const ACTIVATION_OFFSET = 20;
 
-/** Hidden from screen readers, which get the same actions from the row itself. */
-function ActionLabel({ icon, tone, label }: { icon: IconComponent; tone: Tone; label: string }) {
+const ACTIONS = {
+  repeat: { icon: Repeat, tone: 'link', label: 'Log again' },
+  delete: { icon: Trash, tone: 'danger', label: 'Delete' },
+} as const;
+
+interface ActionLabelProps {
+  action: keyof typeof ACTIONS;
+  isRevealed: boolean;
+}
+
+/** Has its width from the start, because a swipe measures it, and its content only when revealed. */
+function ActionLabel({ action, isRevealed }: ActionLabelProps) {
+  const { icon, tone, label } = ACTIONS[action];
   return (
     <View
       aria-hidden
-      className={cn('min-w-24 items-center justify-center gap-0.5 px-3', TONE_CLASSES[tone].tint)}
+      className={cn('w-28 items-center justify-center gap-0.5', TONE_CLASSES[tone].tint)}
     >
-      <Icon icon={icon} tone={tone} />
-      <Text variant="caption" tone="foreground" className="font-medium">
-        {label}
-      </Text>
+      {isRevealed && (
+        <>
+          <Icon icon={icon} tone={tone} />
+          <Text variant="caption" tone="foreground" className="text-center font-medium">
+            {label}
+          </Text>
+        </>
+      )}
     </View>
   );
 }
 
-const renderRepeatLabel = () => <ActionLabel icon={Repeat} tone="link" label="Log again" />;
-const renderDeleteLabel = () => <ActionLabel icon={Trash} tone="danger" label="Delete" />;
-
 interface SwipeActionsProps {
+  /** True from the start of a drag until the row is closed again. */
+  isSwiping: boolean;
+  onSwipingChange: (isSwiping: boolean) => void;
   onRepeat: () => void;
   onDelete: () => void;
-  onDragChange: (isDragging: boolean) => void;
   children: ReactNode;
 }
 
 /** A completed swipe starts its action and closes the row, so a recycled row is never open. */
-export function SwipeActions({ onRepeat, onDelete, onDragChange, children }: SwipeActionsProps) {
+export function SwipeActions({
+  isSwiping,
+  onSwipingChange,
+  onRepeat,
+  onDelete,
+  children,
+}: SwipeActionsProps) {
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   function completeSwipe(direction: SwipeDirection) {
@@ -54,11 +74,11 @@ export function SwipeActions({ onRepeat, onDelete, onDragChange, children }: Swi
       overshootRight={false}
       dragOffsetFromLeftEdge={ACTIVATION_OFFSET}
       dragOffsetFromRightEdge={ACTIVATION_OFFSET}
-      renderLeftActions={renderRepeatLabel}
-      renderRightActions={renderDeleteLabel}
-      onSwipeableOpenStartDrag={() => onDragChange(true)}
-      onSwipeableClose={() => onDragChange(false)}
+      renderLeftActions={() => <ActionLabel action="repeat" isRevealed={isSwiping} />}
+      renderRightActions={() => <ActionLabel action="delete" isRevealed={isSwiping} />}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
       onSwipeableWillOpen={completeSwipe}
+      onSwipeableClose={() => onSwipingChange(false)}
     >
       <View className="bg-surface">{children}</View>
     </Swipeable>

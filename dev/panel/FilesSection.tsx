@@ -1,5 +1,0 @@
-import type { PanelSectionProps } from './controls';
-
-export function FilesSection(_props: PanelSectionProps) {
-  return null;
-}
