@@ -13,6 +13,7 @@ import type { GlucoseRange } from '@/domain/glucose';
 import { getActivityEndMs, isSnapshotStale, type SnapshotGlucose } from '@/domain/snapshot';
 
 import type { Clock } from '../clock/clock';
+import { NOTIFICATION_ICON } from '../notifications/notificationIcon';
 import type { LiveActivity, StartActivityResult } from './liveActivity';
 
 const CHANNEL_ID = 'live-status';
@@ -32,7 +33,7 @@ const STALE_COLOR = '#65656E';
 function buildAndroidOptions(glucose: SnapshotGlucose): NotificationAndroid {
   return {
     channelId: CHANNEL_ID,
-    smallIcon: 'ic_notification',
+    smallIcon: NOTIFICATION_ICON,
     category: AndroidCategory.STATUS,
     visibility: AndroidVisibility.PUBLIC,
     ongoing: true,

@@ -44,7 +44,7 @@ export function LockScreen() {
             Evenday is locked
           </Text>
           <Text tone="muted" className="text-center">
-            The lock does not pause sensor readings or alerts.
+            Readings and alerts are not paused.
           </Text>
         </View>
       </View>

@@ -14,10 +14,14 @@ export class WatchPublisher {
 
   /** Sends `snapshot` unless it was sent already. A later call retries a failed or skipped one. */
   async publishSnapshot(snapshot: LiveSnapshot): Promise<WatchDeliveryStatus> {
-    if (snapshot === this.published) return 'sent';
     const { watchLink, clock } = this.context.adapters;
     const { isAvailable, remainingPriorityCount } = await watchLink.getStatus();
-    if (!isAvailable) return 'unavailable';
+    if (!isAvailable) {
+      // The next available watch may be another one, or may have had the app reinstalled.
+      this.published = null;
+      return 'unavailable';
+    }
+    if (snapshot === this.published) return 'sent';
 
     const now = this.context.time.getNow();
     const isPriority = shouldUsePriorityTransfer({
