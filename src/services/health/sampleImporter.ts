@@ -6,14 +6,13 @@ import {
   isUneditedHealthEntry,
 } from '@/domain/healthEntries';
 import type { MetricStatus } from '@/domain/healthSummary';
-import { DAY_MS } from '@/domain/time';
+import { DAY_MS, getUtcDayIndex } from '@/domain/time';
 import type { SamplePage } from '@/platform/health/healthStore';
 import { HEALTH_CURSORS_DOCUMENT } from '@/storage/healthDocuments';
 
 import type { ServiceContext } from '../serviceContext';
 
 const IMPORT_DURATION_MS = 90 * DAY_MS;
-const HEALTH_ENTRY_ID_PATTERN = new RegExp(`${HEALTH_ENTRY_ID_PREFIX}[^"]+`, 'g');
 
 /** Mirrors other apps' weights and blood pressures as diary entries. */
 export class SampleImporter {
@@ -35,7 +34,7 @@ export class SampleImporter {
 
       const page = result.value;
       cursor = page.cursor;
-      this.applyPage(page);
+      this.applyPage(page, sinceMs);
       // A refused HealthKit read looks like an empty page. Its anchor could skip the samples that
       // become readable later, so the first cursor is stored only with the first sample.
       if (page.samples.length > 0 || metric in this.cursors.getState())
@@ -50,14 +49,17 @@ export class SampleImporter {
   }
 
   /** An entry that the user has hidden or edited is never changed. */
-  private applyPage({ samples, deletedIds }: SamplePage<ImportMetric>): void {
+  private applyPage({ samples, deletedIds }: SamplePage<ImportMetric>, sinceMs: number): void {
     const { adapters, repository } = this.context;
     const deletedEntryIds = new Set(deletedIds.map((id) => HEALTH_ENTRY_ID_PREFIX + id));
     const incomingEntries = samples.map((sample) => createHealthEntry(sample, adapters.clock));
     const incomingById = new Map(incomingEntries.map((entry) => [entry.id, entry]));
     for (const id of deletedEntryIds) incomingById.delete(id);
 
-    const known = this.findKnownEntries(new Set([...incomingById.keys(), ...deletedEntryIds]));
+    const known = this.findKnownEntries(
+      new Set([...incomingById.keys(), ...deletedEntryIds]),
+      sinceMs,
+    );
     for (const id of known.hiddenIds) incomingById.delete(id);
     const replacedEntries: Entry[] = [];
     for (const stored of known.entries) {
@@ -81,15 +83,16 @@ export class SampleImporter {
     });
   }
 
-  /** A deletion has no time and an update can change it, so every day is searched by id. */
-  private findKnownEntries(ids: ReadonlySet<string>): { entries: Entry[]; hiddenIds: string[] } {
+  /** A deletion has no time and an update can change it, so all days from `sinceMs` are searched. */
+  private findKnownEntries(
+    ids: ReadonlySet<string>,
+    sinceMs: number,
+  ): { entries: Entry[]; hiddenIds: string[] } {
     if (ids.size === 0) return { entries: [], hiddenIds: [] };
     const { entries } = this.context.repository;
-    const containsId = (text: string) =>
-      text.match(HEALTH_ENTRY_ID_PATTERN)?.some((id) => ids.has(id)) ?? false;
     const days = entries
       .listUtcDays()
-      .filter((dayIndex) => entries.testUtcDayText(dayIndex, containsId))
+      .filter((dayIndex) => dayIndex >= getUtcDayIndex(sinceMs))
       .map((dayIndex) => entries.readUtcDay(dayIndex));
     return {
       entries: days.flatMap((day) => day.entries).filter(({ id }) => ids.has(id)),
