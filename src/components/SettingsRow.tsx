@@ -120,6 +120,7 @@ export function SettingsSwitchRow({
   accessibilityLabel,
   ...content
 }: SettingsSwitchRowProps) {
+  const isLargeText = useIsLargeText();
   const toggle = (
     <Toggle
       value={value}
@@ -139,7 +140,7 @@ export function SettingsSwitchRow({
           className={cn(PRESSABLE_ROW_CLASSES, 'flex-1 pr-2')}
         >
           <RowContent {...content} />
-          <Icon icon={ChevronRight} tone="muted" />
+          {!isLargeText && <Icon icon={ChevronRight} tone="muted" />}
         </Pressable>
         <View className="mr-3 h-7 w-px bg-separator" />
         {toggle}

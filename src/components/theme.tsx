@@ -36,7 +36,7 @@ export const TONE_CLASSES = {
   foreground: { text: 'text-foreground', tint: 'bg-foreground/8' },
   muted: { text: 'text-muted', tint: 'bg-muted/12' },
   onAccent: { text: 'text-accent-foreground', tint: 'bg-accent' },
-  link: { text: 'text-link', tint: 'bg-accent/13' },
+  link: { text: 'text-link', tint: 'bg-accent/13 dark:bg-link/14' },
   danger: { text: 'text-danger', tint: 'bg-low-fill/12' },
   insulin: { text: 'text-insulin', tint: 'bg-insulin/14' },
   carbs: { text: 'text-carbs', tint: 'bg-carbs/14' },

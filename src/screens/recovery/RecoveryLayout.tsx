@@ -16,7 +16,7 @@ interface RecoveryLayoutProps {
 export function RecoveryLayout(props: RecoveryLayoutProps) {
   const { icon, title, message, areAlertsStopped, children } = props;
   return (
-    <ScreenLayout footer={children}>
+    <ScreenLayout>
       <View className="grow justify-center gap-4 py-6">
         <View className="items-center gap-3 px-2">
           <IconTile icon={icon} size="large" />
@@ -33,6 +33,7 @@ export function RecoveryLayout(props: RecoveryLayoutProps) {
             message="Evenday cannot send glucose alerts until your diary opens. Rely on your sensor’s own app or your meter."
           />
         )}
+        <View className="gap-2 pt-2">{children}</View>
       </View>
     </ScreenLayout>
   );

@@ -48,7 +48,7 @@ export function InsulinsSettingsRow() {
     <SettingsLinkRow
       icon={Syringe}
       title="Insulins"
-      description={insulins.map(({ name }) => name).join(', ') || 'None added'}
+      description={insulins.map(({ name }) => name).join(', ') || 'None yet'}
       onPress={() => navigation.navigate('Insulins')}
     />
   );
