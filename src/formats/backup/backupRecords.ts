@@ -22,8 +22,11 @@ export const backupHeaderSchema = z.object({
   createdAtMs: z.number(),
 });
 
+/** A list is empty in a backup that was written before the list existed. */
 function defineCatalogSchema<Item>(itemSchema: z.ZodType<Item>) {
-  return z.object({ items: z.array(itemSchema), deletedIds: z.array(z.string()) });
+  return z
+    .object({ items: z.array(itemSchema), deletedIds: z.array(z.string()) })
+    .default({ items: [], deletedIds: [] });
 }
 
 const settingsRecordSchema = z.object({

@@ -32,6 +32,7 @@ const SENSOR_RANGE: MeasurementRange = {
 
 // "EGV" is the same in every language; the other event names are translated.
 const METER_EVENT_PATTERN = /[ck]alibr|étalonn|blood.?glucose|blutzucker/;
+const AMOUNT_EVENT_PATTERN = /insulin|carb|kohlenh/;
 const EXERCISE_EVENT_PATTERN = /exerc|eserc|ejerc|a[ck]tiv|attiv|sport|bewegung|training/;
 const HEALTH_EVENT_PATTERN = /health|gesundheit|salute|salud|santé/;
 const LONG_ACTING_PATTERN = /long|lang|lång|lent|lung|basal|depot/;
@@ -76,6 +77,8 @@ function readEvent(row: RowReader, time: ZonedTime): void {
     readExercise(row, time);
   } else if (HEALTH_EVENT_PATTERN.test(eventType) && row.getText(COLUMNS.subtype) !== '') {
     row.file.addEntry(time, { type: 'note' }, row.getText(COLUMNS.subtype));
+  } else if (AMOUNT_EVENT_PATTERN.test(eventType) || METER_EVENT_PATTERN.test(eventType)) {
+    row.skipValue('noValue');
   } else {
     row.skipValue('unknownType', row.getText(COLUMNS.eventType));
   }

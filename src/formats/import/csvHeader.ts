@@ -13,8 +13,7 @@ const IMPORTER_FACTORIES: CreateCsvImporter[] = [
   createEvendayImporter,
 ];
 
-/** A delimiter with a space comes first: a quote opens a field only directly after a delimiter. */
-const DELIMITERS = [', ', ',', '; ', ';', '\t', '|'];
+const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_LINE_COUNT = 30;
 
 export interface CsvHeader {
@@ -36,28 +35,35 @@ function createImporter(cells: readonly string[]): CsvImporter | null {
   return null;
 }
 
+/** A quote opens a field only directly after the delimiter, so a space before it is part of that. */
+function getDelimiter(separator: string, text: string): string {
+  const hasSpace = text.includes(`${separator} "`) && !text.includes(`${separator}"`);
+  return hasSpace ? `${separator} ` : separator;
+}
+
+function findHeaderRow(text: string, delimiter: string): CsvHeader | null {
+  const rows = parseCsvText(text, delimiter).data;
+  for (const [index, cells] of rows.entries()) {
+    const importer = createImporter(cells);
+    if (!importer) continue;
+    const titleCells = rows.slice(0, index).flat();
+    return { delimiter, rowNumber: index + 1, columnCount: cells.length, titleCells, importer };
+  }
+  return null;
+}
+
 /**
  * Finds the first row that is the header of a known format. Papa Parse's own delimiter detection
  * is misled by title rows and decimal commas.
  */
 export function findCsvHeader(leadingText: string): CsvHeader | null {
   const sampleText = leadingText.split('\n', SAMPLE_LINE_COUNT).join('\n');
-  let bestHeader: CsvHeader | null = null;
-  let bestRowCount = -1;
-  for (const delimiter of DELIMITERS) {
-    const rows = parseCsvText(sampleText, delimiter).data;
-    for (const [index, cells] of rows.entries()) {
-      const importer = cells.length > 1 ? createImporter(cells) : null;
-      if (!importer) continue;
-      const columnCount = cells.length;
-      const wideRowCount = rows.filter((row) => row.length > columnCount / 2).length;
-      if (wideRowCount > bestRowCount) {
-        const titleCells = rows.slice(0, index).flat();
-        bestHeader = { delimiter, rowNumber: index + 1, columnCount, titleCells, importer };
-        bestRowCount = wideRowCount;
-      }
-      break;
-    }
+  for (const separator of SEPARATORS) {
+    // The space can also have come from a note, in which case the header does not split at it.
+    const header =
+      findHeaderRow(sampleText, getDelimiter(separator, sampleText)) ??
+      findHeaderRow(sampleText, separator);
+    if (header) return header;
   }
-  return bestHeader;
+  return null;
 }

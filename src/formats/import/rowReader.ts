@@ -4,7 +4,9 @@ import type { Trend } from '@/domain/trend';
 import { convertToMmol, type GlucoseUnit, roundToMgdl } from '@/domain/units';
 
 import { isGroupedInteger, normalizeCell, parseCellNumber } from '../text/cellValues';
-import type { TimestampParser } from '../text/timestamps';
+import { inferDateOrder } from '../text/dates';
+import { EXPORT_AGAIN_ADVICE, FileRefusal } from '../text/fileRefusal';
+import { splitTimestamp, type TimestampParser } from '../text/timestamps';
 import type { ParsedFile, SkipReason } from './parsedFile';
 
 /** A device's measurement range, as it is written in each unit. */
@@ -60,8 +62,16 @@ export class RowReader {
   /** See `TimestampParser.parseTimestamp` for `expectedMs`. An empty `text` is also skipped. */
   readTime(text: string, expectedMs: number | null = null): ZonedTime | null {
     const time = this.timestamps.parseTimestamp(text, expectedMs);
-    if (!time) return this.skipValue('unreadableTime', text);
-    return time.timeMs > this.latestTimeMs ? this.skipValue('futureTime', text) : time;
+    if (time) return time.timeMs > this.latestTimeMs ? this.skipValue('futureTime', text) : time;
+
+    // A date that is valid only in the other order makes every ambiguous date of the file suspect.
+    const dateText = splitTimestamp(text)?.dateText;
+    if (dateText && inferDateOrder(dateText)) {
+      throw new FileRefusal(
+        `Row ${this.rowNumber} has the date “${dateText}”, with the day and month the other way round from earlier rows. ${EXPORT_AGAIN_ADVICE}`,
+      );
+    }
+    return this.skipValue('unreadableTime', text);
   }
 
   readNumber(index: number, maxValue = Number.MAX_SAFE_INTEGER): number | null {

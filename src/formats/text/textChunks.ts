@@ -4,6 +4,7 @@ import { FileRefusal } from './fileRefusal';
 
 /** Parsing one chunk takes a few milliseconds without a JIT compiler. */
 const CHUNK_BYTES = 16 * 1024;
+const SIGNATURE_BYTES = 32;
 export const MEGABYTE = 1_000_000;
 
 /** Receives the completed fraction. It may yield to the event loop, or reject to cancel the work. */
@@ -12,7 +13,7 @@ export type ReportProgress = (fraction: number) => Promise<void>;
 const SAVE_AS_UTF8_ADVICE =
   'Choose the original export, or save it from your spreadsheet as “CSV UTF-8”.';
 
-/** `pattern` matches the first four bytes in hexadecimal. These only select a message. */
+/** `pattern` matches the first `SIGNATURE_BYTES` in hexadecimal. These only select a message. */
 const REFUSED_SIGNATURES = [
   {
     pattern: /^(504b0304|d0cf11e0)/,
@@ -24,7 +25,8 @@ const REFUSED_SIGNATURES = [
     message: 'This is a PDF report. Export your data as a CSV file and choose that instead.',
   },
   {
-    pattern: /^(fffe|feff|..00..00|00..00..)/,
+    // A byte order mark, ASCII characters in two bytes each, or a comma in two bytes.
+    pattern: /^(fffe|feff|([^0].00|00[^0].){4}|(....)*2c00)/,
     message:
       'This file is UTF-16 text, which Evenday cannot read. Export it again, or open it in a spreadsheet and save it as “CSV UTF-8”.',
   },
@@ -41,7 +43,7 @@ export async function validateTextFile(file: PickedFile, maxSizeBytes: number, s
   if (file.sizeBytes === 0) {
     throw new FileRefusal('This file is empty. Download it again and choose the new copy.');
   }
-  const signature = Array.from(await file.readBytes(0, 4), (byte) =>
+  const signature = Array.from(await file.readBytes(0, SIGNATURE_BYTES), (byte) =>
     byte.toString(16).padStart(2, '0'),
   ).join('');
   const refusal = REFUSED_SIGNATURES.find(({ pattern }) => pattern.test(signature));

@@ -21,7 +21,7 @@ export function PastImports({ onUndo }: { onUndo: (record: ImportRecord) => void
             title={record.name}
             description={description}
             descriptionTone={record.isComplete ? undefined : 'high'}
-            accessibilityLabel={`Undo ${record.name}, ${description}`}
+            accessibilityLabel={`${record.name}, ${description}, Undo`}
             accessory={
               <Text variant="label" tone="link">
                 Undo
