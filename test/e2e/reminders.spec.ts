@@ -8,7 +8,7 @@ test('a reminder survives a reload, fires, and opens the pre-filled form', async
   await openTab(page, 'Settings');
   await getButton(page, 'Reminders, Off').click();
   await getButton(page, 'Add reminder').click();
-  await page.getByRole('tab', { name: 'Reading' }).click();
+  await page.getByRole('radio', { name: 'Reading' }).click();
   await page.getByRole('radio', { name: 'Before a meal' }).click();
   await getButton(page, 'Every day at: 07:00').click();
   await page.getByLabel('Picked date and time').fill('14:30');

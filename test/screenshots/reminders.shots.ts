@@ -44,7 +44,7 @@ async function addReminders(page: Page) {
 async function openNewReminder(page: Page, kindLabel: string) {
   await openReminders(page);
   await getButton(page, 'Add reminder').click();
-  await page.getByRole('tab', { name: kindLabel }).click();
+  await page.getByRole('radio', { name: kindLabel }).click();
 }
 
 defineScreenshot('reminders-empty', { scenario: 'empty' }, openReminders);

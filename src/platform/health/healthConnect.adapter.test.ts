@@ -7,7 +7,7 @@ import { convertMgdlToMmol } from '@/domain/units';
 import { HealthConnectStore } from './healthConnect.adapter';
 
 jest.mock('react-native', () => ({
-  Linking: { getInitialURL: jest.fn(), addEventListener: jest.fn() },
+  Linking: { getInitialURL: jest.fn(), addEventListener: jest.fn(), openURL: jest.fn() },
 }));
 jest.mock('react-native-health-connect', () => ({
   ...jest.requireActual('react-native-health-connect/src/constants'),
@@ -125,6 +125,13 @@ describe('access', () => {
       HealthConnect.SdkAvailabilityStatus.SDK_UNAVAILABLE_PROVIDER_UPDATE_REQUIRED,
     );
     expect(await store.readTotal('steps', RANGE)).toEqual({ status: 'unavailable' });
+  });
+
+  it('opens Google Play instead of the settings while Health Connect is missing', async () => {
+    library.getSdkStatus.mockResolvedValue(HealthConnect.SdkAvailabilityStatus.SDK_UNAVAILABLE);
+    jest.mocked(Linking.openURL).mockResolvedValue(undefined);
+    await store.openSystemSettings();
+    expect(Linking.openURL).toHaveBeenCalledWith(expect.stringMatching(/^market:/));
   });
 
   it('returns denied for a metric with write access only', async () => {

@@ -30,6 +30,7 @@ import type {
 
 /** modules/health-privacy rewrites Health Connect's rationale intents to this link. */
 const PRIVACY_POLICY_URL = 'evenday://privacy';
+const PLAY_STORE_URL = 'market://details?id=com.google.android.apps.healthdata';
 
 /** Health Connect reports package names only. */
 const SOURCE_APP_NAMES: [packagePrefix: string, name: string][] = [
@@ -70,8 +71,13 @@ export class HealthConnectStore implements HealthStore {
     );
   }
 
-  openSystemSettings() {
-    return this.runOperation(async () => HealthConnect.openHealthConnectSettings());
+  async openSystemSettings(): Promise<HealthResult> {
+    const result = await this.runOperation(async () => HealthConnect.openHealthConnectSettings());
+    if (result.status !== 'unavailable') return result;
+    return Linking.openURL(PLAY_STORE_URL).then(
+      () => ({ status: 'ok', value: undefined }),
+      (error: unknown) => ({ status: 'failed', error }),
+    );
   }
 
   requestReadAccess(metrics: readonly ReadMetric[]) {

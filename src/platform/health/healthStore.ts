@@ -44,7 +44,7 @@ export interface HealthSourceApp {
 /** Apple Health or Health Connect. A method that returns a HealthResult never rejects. */
 export interface HealthStore {
   isAvailable(): Promise<boolean>;
-  /** Opens the system screen on which the user changes this app's access. */
+  /** Opens the screen for this app's access, or Google Play while Health Connect is missing. */
   openSystemSettings(): Promise<HealthResult>;
   /**
    * Shows the system prompt; `ok` means that it closed, whatever the answer. On Android, `glucose`

@@ -40,6 +40,11 @@ export function HealthScreen() {
           tone="muted"
           title="Not available on this phone"
           message={texts.unavailable}
+          action={
+            adapters.operatingSystem === 'android'
+              ? { label: 'Open Google Play', onPress: openSystemSettings }
+              : undefined
+          }
         />
       </Screen>
     );

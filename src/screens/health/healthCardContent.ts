@@ -98,7 +98,7 @@ function describeHeartRate(
     return { ...card, figure: { value: formatter.formatNumber(logged.bpm), unit: 'bpm', caption } };
   }
   if (!stored) return { ...card, figure: null };
-  const caption = `Average, ${formatter.formatNumber(stored.minimumBpm)} to ${formatter.formatNumber(stored.maximumBpm)}`;
+  const caption = `Average (${formatter.formatNumber(stored.minimumBpm)}–${formatter.formatNumber(stored.maximumBpm)})`;
   return {
     ...card,
     figure: { value: formatter.formatNumber(stored.averageBpm), unit: 'bpm', caption },

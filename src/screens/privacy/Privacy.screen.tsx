@@ -7,7 +7,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 
-import { Card, EmptyState, IconTile, Screen, Text } from '@/components';
+import { Button, Card, EmptyState, IconTile, Screen, Text } from '@/components';
+import { useAppNavigation } from '@/navigation/navigation';
 import { useServices } from '@/stores/ServicesContext';
 
 // docs/privacy.md is the published copy of this policy; change both together.
@@ -18,6 +19,7 @@ function listSections(storeName: string, canWriteInsulin: boolean) {
       title: 'What is stored',
       paragraphs: [
         'Your entries, sensor readings, lists and settings are kept in an encrypted file on this phone. Its key is in the phone’s secure storage.',
+        'An iPhone’s own backup, to iCloud or a computer, can include that encrypted file. An Android backup does not.',
       ],
     },
     {
@@ -63,6 +65,7 @@ function listSections(storeName: string, canWriteInsulin: boolean) {
 
 export function PrivacyScreen() {
   const { health } = useServices();
+  const navigation = useAppNavigation();
   const sections = listSections(health.storeName, health.writableMetrics.includes('insulin'));
   return (
     <Screen title="Privacy">
@@ -86,6 +89,11 @@ export function PrivacyScreen() {
           ))}
         </Card>
       ))}
+      <Button
+        variant="secondary"
+        label={`${health.storeName} settings`}
+        onPress={() => navigation.navigate('Health', undefined, { pop: true })}
+      />
     </Screen>
   );
 }

@@ -7,7 +7,6 @@ import {
   DateTimeField,
   Notice,
   type Option,
-  SegmentedControl,
   Sheet,
   showToast,
   Text,
@@ -31,7 +30,7 @@ import { useTodayIndex } from '@/stores/useNow';
 import { useReminderForm } from './hooks/useReminderForm';
 
 const KIND_OPTIONS: Option<Reminder['kind']>[] = [
-  { value: 'basal', label: 'Basal' },
+  { value: 'basal', label: 'Basal insulin' },
   { value: 'medication', label: 'Medication' },
   { value: 'glucose', label: 'Reading' },
 ];
@@ -57,7 +56,7 @@ function ChipField<Value extends string | null>({
   return (
     <View role="radiogroup" aria-label={label}>
       <Text variant="caption">{label}</Text>
-      <View className="flex-row flex-wrap gap-x-2">
+      <View className="flex-row flex-wrap gap-x-2 gap-y-0.5">
         {options.map((option) => (
           <Chip
             key={String(option.value)}
@@ -119,8 +118,8 @@ export function ReminderSheet({
         </>
       }
     >
-      <SegmentedControl
-        accessibilityLabel="Remind me about"
+      <ChipField
+        label="Remind me about"
         options={KIND_OPTIONS}
         value={values.kind}
         onChange={(kind) => updateDraft({ kind })}

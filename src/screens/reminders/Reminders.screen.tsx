@@ -22,7 +22,7 @@ export function RemindersScreen() {
   const horizonText =
     horizonMs === null || problem
       ? ''
-      : ` They are set until ${formatter.formatDate(getLocalDayIndex(createZonedTime(horizonMs, adapters.clock)))}, and extend each time you open Evenday.`;
+      : ` Reminders are set until ${formatter.formatDate(getLocalDayIndex(createZonedTime(horizonMs, adapters.clock)))}, and extend each time you open Evenday.`;
 
   return (
     <Screen title="Reminders">
@@ -49,14 +49,14 @@ export function RemindersScreen() {
           <EmptyState
             icon={AlarmClock}
             title="No daily reminders"
-            message="Get a nudge for basal insulin, a medication or a reading. It stays quiet when you have already logged it."
+            message="Set one for basal insulin, a medication or a reading. It is skipped on days you have already logged it."
             action={{ label: 'Add reminder', onPress: () => setEditedReminder('new') }}
           />
         </Card>
       ) : (
         <SettingsGroup
           title="Every day"
-          footer={`A reminder stays quiet when you have already logged it.${horizonText}`}
+          footer={`Anything you have already logged is skipped.${horizonText}`}
         >
           {dailyReminders.map((reminder) => (
             <DailyReminderRow

@@ -29,7 +29,7 @@ export function AccessCard({ status, settingsPath, onOpenSettings }: AccessCardP
 
   if (deniedReadMetrics.length + deniedWriteMetrics.length === 0) {
     if (!readMetrics.some((metric) => readStatuses[metric] === 'silent')) return null;
-    const message = `Either nothing is recorded, or Evenday is not allowed to read it. ${settingsPath}`;
+    const message = `Either nothing is recorded, or Evenday is not allowed to read it. ${settingsPath} To hide a card on Today, switch it off below.`;
     return <Notice title="Some data is not arriving" message={message} action={openAction} />;
   }
 

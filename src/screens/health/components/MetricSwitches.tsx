@@ -21,7 +21,7 @@ export function ReadSwitches({ status }: { status: HealthStatus }) {
   return (
     <SettingsGroup
       title={`Read from ${health.storeName}`}
-      footer="Weight and blood pressure go into your diary. The rest appear as daily figures on Today and in Insights."
+      footer="Weight and blood pressure go into your diary. The rest appear as cards on Today."
     >
       {SWITCHED_READ_METRICS.map((metric) => {
         const { label, icon } = HEALTH_METRICS[metric];
@@ -84,7 +84,7 @@ export function WriteSwitches({ status }: { status: HealthStatus }) {
         <Notice
           kind="warning"
           title="Also using a pump or dosing app?"
-          message={`It may read insulin and carbohydrates from ${health.storeName}. Anything you log in both apps could then count twice.`}
+          message={`It may read what Evenday writes to ${health.storeName}. Anything you log in both apps could then count twice.`}
         />
       )}
     </>
