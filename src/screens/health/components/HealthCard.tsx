@@ -1,9 +1,9 @@
 import { cn } from 'heroui-native/utils';
+import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 
 import {
   Card,
-  type CardProps,
   Icon,
   type IconComponent,
   Skeleton,
@@ -33,7 +33,7 @@ function MessageCard({
   icon,
   children,
   ...cardProps
-}: CardProps & { label: string; icon: IconComponent }) {
+}: ComponentProps<typeof Card> & { label: string; icon: IconComponent }) {
   return (
     <Card {...cardProps} className={cn('gap-1', !useIsLargeText() && 'flex-1')}>
       <View className="flex-row items-center gap-1.5">
