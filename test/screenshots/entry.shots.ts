@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { defineScreenshot } from '../support/defineScreenshot';
 import {
@@ -15,7 +15,10 @@ const TYPE_2 = { scenario: 'type2', fullLength: false } as const;
 const EMPTY = { scenario: 'empty', fullLength: false } as const;
 
 async function fillFields(page: Page, fields: Record<string, string>) {
-  for (const [name, text] of Object.entries(fields)) await getField(page, name).fill(text);
+  for (const [name, text] of Object.entries(fields)) {
+    await getField(page, name).click();
+    await getField(page, name).fill(text);
+  }
 }
 
 async function openLatestMeal(page: Page) {
@@ -23,6 +26,11 @@ async function openLatestMeal(page: Page) {
   await getButton(page, / g, \d\d:\d\d, Breakfast/)
     .first()
     .click();
+}
+
+async function emitLowReading(page: Page) {
+  await advanceMinutes(page, 1);
+  await page.evaluate(() => window.evenday.fakes.sensorSources.emitReading(62));
 }
 
 async function openSetting(page: Page, title: string) {
@@ -125,21 +133,20 @@ defineScreenshot('entry-delete', TYPE_1, async (page) => {
 
 defineScreenshot('low-treatment-first', EMPTY, async (page) => {
   await logFingerPrick(page, '3.4');
+  await expect(page.getByText('Glucose saved')).toBeHidden();
   await getButton(page, 'Log a treatment').click();
 });
 
-defineScreenshot('low-treatment-offer', { scenario: 'type1' }, (page) =>
-  logFingerPrick(page, '3.4'),
-);
+defineScreenshot('low-treatment-offer', { scenario: 'type1' }, emitLowReading);
 
 defineScreenshot('low-treatment-logged', { scenario: 'type1' }, async (page) => {
-  await logFingerPrick(page, '3.4');
-  await page.getByTestId('low-treatment').getByRole('button').click();
+  await emitLowReading(page);
+  await getButton(page, /^Log Apple juice/).click();
 });
 
 defineScreenshot('low-treatment-reminder', { scenario: 'type1' }, async (page) => {
-  await logFingerPrick(page, '3.4');
-  await page.getByTestId('low-treatment').getByRole('button').click();
+  await emitLowReading(page);
+  await getButton(page, /^Log Apple juice/).click();
   await getButton(page, 'Remind me in 15 min').click();
 });
 
@@ -151,6 +158,7 @@ defineScreenshot('foods-empty', EMPTY, (page) => openSetting(page, 'Saved foods'
 defineScreenshot('food-edit', { scenario: 'type1' }, async (page) => {
   await openSetting(page, 'Saved foods');
   await getButton(page, /^Porridge/).click();
+  await expect(getField(page, 'Name')).toHaveValue('Porridge');
 });
 
 defineScreenshot('food-errors', EMPTY, async (page) => {

@@ -16,6 +16,8 @@ export const LOW_WINDOW_MS = 30 * MINUTE_MS;
 const DEFAULT_TREATMENT_NAME = 'Fast-acting carbs';
 
 export interface CurrentLow {
+  source: 'fingerPrick' | 'sensor';
+  glucose: GlucoseValue;
   lastTreatment: EntryOf<'meal'> | null;
 }
 
@@ -35,13 +37,17 @@ export function findCurrentLow(
   recentEntries: readonly Entry[],
   settings: ProfileSettings,
 ): CurrentLow | null {
-  const currentValues = [
-    sensorGlucose?.isStale ? undefined : sensorGlucose?.reading.glucose,
-    filterEntries(recentEntries, 'glucose').at(-1)?.glucose,
-  ];
-  if (!currentValues.some((glucose) => glucose && isLowValue(glucose, settings))) return null;
   const meals = filterEntries(recentEntries, 'meal');
-  return { lastTreatment: meals.findLast((meal) => meal.isLowTreatment) ?? null };
+  const lastTreatment = meals.findLast((meal) => meal.isLowTreatment) ?? null;
+  const reading = sensorGlucose?.isStale ? undefined : sensorGlucose?.reading;
+  if (reading && isLowValue(reading.glucose, settings)) {
+    return { source: 'sensor', glucose: reading.glucose, lastTreatment };
+  }
+  const fingerPrick = filterEntries(recentEntries, 'glucose').at(-1);
+  if (fingerPrick && isLowValue(fingerPrick.glucose, settings)) {
+    return { source: 'fingerPrick', glucose: fingerPrick.glucose, lastTreatment };
+  }
+  return null;
 }
 
 export function readLowTreatmentFields(rules: AmountRules, treatment: LowTreatment | null) {

@@ -22,6 +22,8 @@ import { LOW_TREATMENT_APPEARANCE } from './entryAppearance';
 import { summarizeEntry, summarizeTreatment } from './entryMessages';
 import { LowTreatmentSheet } from './LowTreatment.sheet';
 
+const SOURCE_LABELS = { sensor: 'Sensor', fingerPrick: 'Finger prick' };
+
 const queryCurrentLow = (services: Services) => services.entry.quickLog.getCurrentLow();
 
 function TreatedCard({ treatment, onLogAnother }: { treatment: Entry; onLogAnother: () => void }) {
@@ -48,7 +50,7 @@ function TreatedCard({ treatment, onLogAnother }: { treatment: Entry; onLogAnoth
         description={`${summarizeEntry(treatment, formatter)} at ${formatter.formatTime(treatment)}`}
       />
       <RecheckReminder key={treatment.id} entryId={treatment.id} />
-      <View className="-my-1 flex-row flex-wrap gap-x-2">
+      <View className="-my-1 flex-row flex-wrap gap-2">
         <PillButton label="Undo" icon={Undo} onPress={undoTreatment} className="grow" />
         <PillButton label="Log another" icon={Plus} onPress={onLogAnother} className="grow" />
       </View>
@@ -91,9 +93,7 @@ export function LowTreatmentCard() {
             icon={LOW_TREATMENT_APPEARANCE.icon}
             tone="low"
             title="Treating a low?"
-            description={
-              lowTreatment ? 'Your usual treatment, in one tap' : 'Keep track of what you take'
-            }
+            description={`${SOURCE_LABELS[currentLow.source]}: ${formatter.formatGlucoseValue(currentLow.glucose)} ${formatter.glucoseUnitLabel}`}
           />
           <Button
             label={

@@ -38,7 +38,9 @@ export function QuickActions() {
             aria-label={`Add ${label.toLowerCase()}`}
             onPress={() => openEntrySheet({ mode: 'add', ...preset })}
             className={
-              isStacked ? 'flex-row items-center' : 'flex-1 items-center gap-2 px-1 py-3.5'
+              isStacked
+                ? 'flex-row items-center'
+                : 'min-h-24 flex-1 items-center justify-center gap-2 p-1'
             }
           >
             <IconTile icon={icon} tone={tone} />

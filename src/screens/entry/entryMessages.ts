@@ -28,11 +28,11 @@ export function describeDoseWarning(warning: DoseWarning, formatter: Formatter) 
   const { otherDose } = warning;
   const gapText = formatDuration(Math.abs(dose.timeMs - otherDose.timeMs));
   const order = otherDose.timeMs <= dose.timeMs ? 'before' : 'after';
-  const otherText = `${summarizeEntry(otherDose, formatter)} at ${formatter.formatTime(otherDose)}`;
+  const otherText = `${formatUnits(otherDose.units, formatter)} at ${formatter.formatTime(otherDose)}`;
   return {
     ...buttons,
     title: 'Log a second basal dose?',
-    message: `Your diary already has ${otherText}, ${gapText} ${order} this one.`,
+    message: `You logged ${otherText}, ${gapText} ${order} this one.`,
   };
 }
 

@@ -16,7 +16,6 @@ export function StoredEntryActions({ entry }: { entry: Entry }) {
   const buttonClassName = isStacked ? undefined : 'flex-1 px-3';
   return (
     <>
-      {entry.type === 'meal' && <MealResponse meal={entry} />}
       <View className={isStacked ? 'gap-2' : 'flex-row gap-2'}>
         <Button
           label="Log again"
@@ -33,6 +32,7 @@ export function StoredEntryActions({ entry }: { entry: Entry }) {
           className={buttonClassName}
         />
       </View>
+      {entry.type === 'meal' && <MealResponse meal={entry} />}
     </>
   );
 }

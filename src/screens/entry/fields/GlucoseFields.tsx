@@ -29,7 +29,7 @@ function MeterLimit({ glucose }: { glucose: GlucoseValue }) {
   const tone = isLow ? 'veryLow' : 'veryHigh';
   const limitText = formatter.formatGlucose(getEffectiveMmol(glucose));
   return (
-    <Card className="min-h-16 flex-row items-center rounded-2xl px-3.5 py-1.5">
+    <Card className="min-h-16 flex-row items-center rounded-2xl p-3">
       <IconTile icon={ENTRY_TYPE_APPEARANCE.glucose.icon} tone={tone} />
       <View className="flex-1">
         <Text variant="bodyStrong">Glucose</Text>

@@ -41,7 +41,7 @@ function SavedFoodPortion({ food }: { food: Food }) {
     <AmountField
       name="portionG"
       label="Portion"
-      description="By weight"
+      description="Sets the carbs"
       unit="g"
       icon={Scale}
       tone="carbs"

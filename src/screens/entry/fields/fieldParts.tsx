@@ -85,7 +85,7 @@ export function ChoiceSection({ title, children }: { title: string; children: Re
 
 /** Chips in two columns, or in one at large text sizes. */
 export function ChipGrid({ children }: { children: ReactNode }) {
-  const cellClassName = useIsLargeText() ? 'w-full' : 'grow basis-2/5';
+  const cellClassName = useIsLargeText() ? 'w-full py-1' : 'grow basis-2/5';
   return (
     <View className="flex-row flex-wrap gap-x-2">
       {Children.map(children, (chip) => (
