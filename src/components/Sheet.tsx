@@ -10,6 +10,7 @@ import {
   useContext,
   useEffect,
   useId,
+  useLayoutEffect,
   useRef,
   useState,
   type ReactNode,
@@ -154,6 +155,12 @@ function OpenSheet({ title, accessory, footer, onClose, confirmClose, children }
  */
 export function Sheet(props: SheetProps) {
   const portalName = useId();
+
+  // The sheet avoids only its own inputs' keyboard; that of a search field would cover it.
+  useLayoutEffect(() => {
+    if (props.isOpen) Keyboard.dismiss();
+  }, [props.isOpen]);
+
   if (!props.isOpen) return null;
   return (
     <Portal name={portalName} hostName={SHEET_PORTAL_HOST}>

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { Uniwind } from 'uniwind';
 
 import { convertMgdlToMmol, roundToMgdl } from '@/domain/units';
@@ -128,6 +129,13 @@ describe('insulins', () => {
     expect(services.insulins.items.getState()).toMatchObject([
       { name: 'Trurapi', rxcui: null, kind: 'rapid' },
     ]);
+  });
+
+  it('dismisses the keyboard of the search field when the sheet opens', async () => {
+    await openSetting('Insulins');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await pressButton('Enter name manually');
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   it('requires the kind of a manually named insulin', async () => {
