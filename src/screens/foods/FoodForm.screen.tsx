@@ -68,7 +68,7 @@ export function FoodFormScreen() {
         tone="carbs"
         hint={portionHint}
       />
-      <Text variant="caption" role="heading" className="px-3 pt-1">
+      <Text variant="caption" role="heading" className="px-3 pt-3">
         Optional, per 100 g
       </Text>
       <FormNumberField control={control} name="kcalPer100G" label="Calories" unit="kcal" />
