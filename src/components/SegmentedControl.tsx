@@ -45,7 +45,10 @@ export function SegmentedControl<Value extends string | number>({
             key={option.value}
             value={String(option.value)}
             aria-label={option.accessibilityLabel ?? option.label}
-            className={cn('min-h-11 items-stretch px-1 py-1', isLargeText ? 'grow basis-1/2' : 'flex-1')}
+            className={cn(
+              'min-h-11 items-stretch px-1 py-1',
+              isLargeText ? 'grow basis-1/2' : 'flex-1',
+            )}
           >
             <View
               className={cn(

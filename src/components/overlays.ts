@@ -68,6 +68,9 @@ export function hideToast(): void {
 export function registerOpenSheet(): () => void {
   const addToCount = (change: number) =>
     useOverlayStore.setState((state) => ({ openSheetCount: state.openSheetCount + change }));
+  // A plain success message would only cover the sheet's fields.
+  const { toast } = useOverlayStore.getState();
+  if (toast && !toast.action && toast.kind !== 'error') hideToast();
   addToCount(1);
   return () => addToCount(-1);
 }

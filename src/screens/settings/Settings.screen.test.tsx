@@ -138,6 +138,15 @@ describe('insulins', () => {
     expect(dismissKeyboard).toHaveBeenCalled();
   });
 
+  it('hides a success toast when the sheet opens', async () => {
+    await openSetting('Insulins');
+    await typeText('Search insulins', 'fiasp');
+    await pressButton(/^Add Fiasp/);
+    expect(screen.getByText('Fiasp added')).toBeOnTheScreen();
+    await pressButton('Enter name manually');
+    expect(screen.queryByText('Fiasp added')).not.toBeOnTheScreen();
+  });
+
   it('requires the kind of a manually named insulin', async () => {
     await openSetting('Insulins');
     await pressButton('Enter name manually');
