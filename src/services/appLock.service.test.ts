@@ -48,6 +48,20 @@ describe('at launch', () => {
     expect(getLock()).toMatchObject({ isLocked: true, hasFailed: result === 'failed' });
   });
 
+  it('can be unlocked after a prompt that never resolved', async () => {
+    const { appLock, fakes, getLock } = await launchApp({
+      isEnabled: true,
+      promptResult: 'pending',
+    });
+    fakes.deviceLock.promptResult = 'success';
+
+    await appLock.unlockApp();
+    await flushPromises();
+    await appLock.unlockApp();
+
+    expect(getLock().isLocked).toBe(false);
+  });
+
   it('prompts only in the foreground', async () => {
     const fakes = createFakeAdapters();
     fakes.appState.setState('background');

@@ -12,7 +12,6 @@ export interface AppLockState {
   isLocked: boolean;
   /** True while the lock is enabled and the app is not active, as in the app switcher. */
   isCovered: boolean;
-  isAuthenticating: boolean;
   /** Whether the latest authentication failed. A cancelled one is no failure. */
   hasFailed: boolean;
   /** Null until the phone has reported it. */
@@ -25,6 +24,7 @@ export type ChangeLockResult = 'changed' | 'cancelled' | 'failed' | 'noPasscode'
 export class AppLockService implements ServiceLifecycle {
   readonly state: WritableState<AppLockState>;
   private readonly adapters: PlatformAdapters;
+  private isAuthenticating = false;
   private backgroundSinceMs: number | null = null;
   /** One automatic prompt per visit; the prompt itself changes the app state and must not repeat. */
   private shouldPrompt = true;
@@ -38,7 +38,6 @@ export class AppLockService implements ServiceLifecycle {
         isEnabled,
         isLocked: isEnabled,
         isCovered: false,
-        isAuthenticating: false,
         hasFailed: false,
         method: null,
       },
@@ -66,6 +65,7 @@ export class AppLockService implements ServiceLifecycle {
 
   /** A phone without a passcode cannot identify its owner, so the app opens. */
   async unlockApp(): Promise<void> {
+    if (this.isAuthenticating) return this.cancelAuthentication();
     const result = await this.authenticateOwner('Unlock Evenday');
     if (result !== 'success' && result !== 'noPasscode') return;
     // The flag is read again in case it was unreadable at launch.
@@ -87,10 +87,10 @@ export class AppLockService implements ServiceLifecycle {
 
   private handleAppState(): void {
     const visibility = this.adapters.appState.getState();
-    const { isEnabled, isLocked, isAuthenticating } = this.state.getState();
+    const { isEnabled, isLocked } = this.state.getState();
     if (visibility === 'background') {
       this.backgroundSinceMs ??= this.adapters.clock.getTimeMs();
-      if (!isAuthenticating) this.shouldPrompt = true;
+      if (!this.isAuthenticating) this.shouldPrompt = true;
     }
     if (visibility !== 'active') {
       this.updateState({ isCovered: isEnabled });
@@ -112,9 +112,10 @@ export class AppLockService implements ServiceLifecycle {
   }
 
   private async authenticateOwner(promptMessage: string): Promise<AuthenticationResult> {
-    if (this.state.getState().isAuthenticating) return 'cancelled';
+    if (this.isAuthenticating) return 'cancelled';
     const { deviceLock, clock, logError } = this.adapters;
-    this.updateState({ isAuthenticating: true, hasFailed: false });
+    this.isAuthenticating = true;
+    this.updateState({ hasFailed: false });
     const result = await deviceLock.authenticateOwner(promptMessage).catch((error: unknown) => {
       logError('authenticate owner', error);
       return 'failed' as const;
@@ -123,8 +124,17 @@ export class AppLockService implements ServiceLifecycle {
     if (result === 'success' && this.backgroundSinceMs !== null) {
       this.backgroundSinceMs = clock.getTimeMs();
     }
-    this.updateState({ isAuthenticating: false, hasFailed: result === 'failed' });
+    this.isAuthenticating = false;
+    this.updateState({ hasFailed: result === 'failed' });
     return result;
+  }
+
+  /** Android can lose a prompt's result with its activity, which must not block Unlock for good. */
+  private async cancelAuthentication(): Promise<void> {
+    const { deviceLock, logError } = this.adapters;
+    await deviceLock
+      .cancelAuthentication()
+      .catch((error: unknown) => logError('cancel authentication', error));
   }
 
   /** An unreadable flag counts as enabled, which costs the owner one authentication. */

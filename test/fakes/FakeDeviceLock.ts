@@ -36,6 +36,10 @@ export class FakeDeviceLock implements DeviceLock {
     });
   }
 
+  async cancelAuthentication(): Promise<void> {
+    this.resolvePrompt('cancelled');
+  }
+
   async setSwitcherProtection(isProtected: boolean): Promise<void> {
     this.isSwitcherProtected = isProtected;
   }

@@ -75,6 +75,9 @@ export function createNativeDeviceLock(_core: CoreAdapters): DeviceLock {
       SecureStore.setItemAsync(FLAG_KEY, String(isEnabled), FLAG_OPTIONS),
     getUnlockMethod,
     authenticateOwner,
+    async cancelAuthentication() {
+      if (Platform.OS === 'android') await LocalAuthentication.cancelAuthenticate();
+    },
     setSwitcherProtection:
       Platform.OS === 'ios' ? createIosProtection() : createAndroidProtection(),
   };

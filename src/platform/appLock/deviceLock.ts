@@ -11,6 +11,8 @@ export interface DeviceLock {
   getUnlockMethod(): Promise<UnlockMethod>;
   /** Shows the system's biometric prompt, which falls back to the passcode. */
   authenticateOwner(promptMessage: string): Promise<AuthenticationResult>;
+  /** Makes a pending `authenticateOwner` resolve as `cancelled`, where the platform can. */
+  cancelAuthentication(): Promise<void>;
   /** Hides the app's content in the app switcher. Call it on each return to the foreground. */
   setSwitcherProtection(isProtected: boolean): Promise<void>;
 }

@@ -44,6 +44,9 @@ export function LiveStatusScreen() {
 
   return (
     <Screen title="Lock screen and watch">
+      <Text variant="caption" role="heading" className="-mb-1 px-3 pt-1">
+        Preview
+      </Text>
       <SnapshotPreview label="Preview" glucose={glucose} nowMs={nowMs} />
       <Text variant="caption" className="px-3">
         After 15 minutes without a reading the value is hidden, so an old number is never mistaken

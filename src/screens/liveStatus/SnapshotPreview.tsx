@@ -56,8 +56,8 @@ export function SnapshotPreview({ glucose, nowMs, label }: SnapshotPreviewProps)
         className={`gap-4 rounded-3xl bg-surface p-4 ${isLargeText ? '' : 'flex-row items-center'}`}
       >
         <View className="shrink">
-          <Text variant="display" tone={fresh?.range ?? 'muted'}>
-            {fresh ? `${fresh.valueText} ${fresh.arrow}`.trim() : '– –'}
+          <Text variant="display" tone="muted" style={fresh && { color: fresh.color }}>
+            {fresh ? `${fresh.valueText}\u00A0${fresh.arrow}`.trim() : '– –'}
           </Text>
           <Text variant="label" tone="muted">
             {fresh ? `${fresh.unitText} · ${fresh.rangeText}` : emptyText}

@@ -20,7 +20,7 @@ export function PrivacyCover() {
 
 export function LockScreen() {
   const { appLock } = useServices();
-  const { method, hasFailed, isAuthenticating } = useServiceState(appLock.state);
+  const { method, hasFailed } = useServiceState(appLock.state);
 
   // The keyboard would otherwise keep typing into the covered form.
   useEffect(() => Keyboard.dismiss(), []);
@@ -31,7 +31,6 @@ export function LockScreen() {
     <Button
       label="Unlock"
       icon={method ? UNLOCK_METHODS[method].icon : undefined}
-      isLoading={isAuthenticating}
       onPress={() => appLock.unlockApp()}
     />
   );
