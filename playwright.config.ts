@@ -24,6 +24,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'test/e2e', testMatch: '*.spec.ts' },
+    { name: 'benchmark', testDir: 'benchmark', testMatch: '*.spec.ts' },
     {
       name: 'screenshots',
       testDir: 'test/screenshots',

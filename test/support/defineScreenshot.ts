@@ -4,6 +4,7 @@ import axe from 'axe-core';
 import { openApp, type OpenAppOptions } from './openApp';
 
 const OUTPUT_DIRECTORY = 'screenshots';
+const ERROR_BOUNDARY_TITLE = 'Something went wrong';
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const NARROW_VIEWPORT = { width: 320, height: 844 };
@@ -69,7 +70,8 @@ async function extendViewport(page: Page, viewport: typeof PHONE_VIEWPORT): Prom
 
 /**
  * Defines a test that writes NAME, NAME.full (if the screen scrolls) and NAME.large-text, each in
- * light and dark. It fails on an uncaught error or a serious axe-core violation.
+ * light and dark. It fails on an uncaught error, a serious axe-core violation and, unless `name`
+ * starts with "recovery", the error boundary's screen.
  */
 export function defineScreenshot(name: string, options: ScreenshotOptions, steps?: Steps) {
   const { fullLength = true, ...appOptions } = options;
@@ -96,5 +98,8 @@ export function defineScreenshot(name: string, options: ScreenshotOptions, steps
     await captureColorSchemes(page, `${name}.large-text`, false);
 
     expect(pageErrors).toEqual([]);
+    // An error that the error boundary catches raises no `pageerror` event.
+    if (!name.startsWith('recovery'))
+      await expect(page.getByText(ERROR_BOUNDARY_TITLE)).toBeHidden();
   });
 }
