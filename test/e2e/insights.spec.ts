@@ -23,7 +23,7 @@ test('a calendar day opens that day', async ({ page }) => {
   await openInsights(page, 'type1');
   await page.getByRole('button', { name: /^Calendar/ }).click();
   await page.getByRole('button', { name: 'Previous month' }).click();
-  await page.getByRole('button', { name: /^Thu 10 Sep.*% in range/ }).click();
+  await page.getByRole('button', { name: /^Thu 10, \d+ % in range/ }).click();
 
   await expect(page.getByRole('heading', { name: /10 Sep/ })).toBeVisible();
 });

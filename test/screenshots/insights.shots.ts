@@ -27,6 +27,10 @@ for (const scenario of [...ALL_AMOUNTS, 'type2'] as const) {
   defineScreenshot(`insights-${scenario}`, { scenario }, (page) => openTab(page, 'Insights'));
 }
 
+defineScreenshot('insights-a1c-history', { scenario: 'five-years' }, (page) =>
+  openDetail(page, /^HbA1c/),
+);
+
 defineScreenshot('insights-90-days', { scenario: 'type1' }, async (page) => {
   await openTab(page, 'Insights');
   await page.getByRole('tab', { name: '90 days' }).click();

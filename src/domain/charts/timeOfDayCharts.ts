@@ -31,7 +31,7 @@ const DAY_RANGE = { startMs: 0, endMs: DAY_MS };
 const WIDE_CHART_WIDTH = 500;
 const MAX_THUMBNAIL_POINT_COUNT = 288;
 
-export const PROFILE_BAND_OPACITIES = { outer: 0.16, inner: 0.34 };
+export const PROFILE_BAND_OPACITIES = { outer: 0.2, inner: 0.36 };
 
 interface ProfilePoint {
   timeMs: number;

@@ -159,13 +159,14 @@ function createInsulinTrend(intake: Intake, period: Period, formatter: Formatter
   );
 }
 
+/** Also returns null for a single result. */
 export function createLabTrend(
   labResults: readonly EntryOf<'labA1c'>[],
   todayIndex: number,
   formatter: Formatter,
 ): Trend | null {
-  const latest = labResults.at(-1);
-  if (!latest) return null;
+  if (labResults.length < 2) return null;
+  const latest = labResults.at(-1)!;
   const { a1cUnit } = formatter.units;
   const unit = formatter.a1cUnitLabel;
   const days = labResults.map((result) => ({
@@ -174,7 +175,7 @@ export function createLabTrend(
   }));
   const caption = `On ${formatter.formatDate(getLocalDayIndex(latest), 'dayMonthYear')}`;
   return createTrend(
-    { title: 'Lab HbA1c', value: formatter.formatA1c(latest.percent), unit, caption },
+    { title: 'Lab history', value: formatter.formatA1c(latest.percent), unit, caption },
     {
       style: 'line',
       layers: [{ label: 'Lab HbA1c', days, color: 'insulin' }],

@@ -87,10 +87,10 @@ export function listChangeFigures(
   formatter: Formatter,
 ): Figure[] {
   if (!change) return [];
-  const explanation = `Compared with the ${period.dayCount} days before.`;
+  const explanation = `Compared with the ${period.dayCount} days before`;
   return [
-    createFigure('Change in time in range', describeInRangeChange(change), '', explanation),
-    createFigure('Change in average', describeMeanChange(change, formatter), '', explanation),
+    createFigure('Time in range', describeInRangeChange(change), '', explanation),
+    createFigure('Average', describeMeanChange(change, formatter), '', explanation),
   ];
 }
 

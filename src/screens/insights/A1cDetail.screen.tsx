@@ -41,25 +41,23 @@ export function A1cDetailScreen() {
       {a1c.estimatePercent === null && a1c.coveredMinutes > 0 && (
         <CoverageCard coveredMinutes={a1c.coveredMinutes} />
       )}
-      {labTrend && (
-        <>
-          <TrendCard trend={labTrend} />
-          <ChartCard title="Results">
-            <PagedList
-              items={[...a1c.labResults].reverse()}
-              renderItem={(entry) => (
-                <FigureRow
-                  key={entry.id}
-                  label={formatter.formatDate(getLocalDayIndex(entry), 'dayMonthYear')}
-                  explanation={entry.note}
-                  value={formatter.formatA1c(entry.percent)}
-                  unit={formatter.a1cUnitLabel}
-                  onPress={() => openEntrySheet({ mode: 'edit', entry })}
-                />
-              )}
-            />
-          </ChartCard>
-        </>
+      {labTrend && <TrendCard trend={labTrend} />}
+      {a1c.labResults.length > 0 && (
+        <ChartCard title="Lab results">
+          <PagedList
+            items={[...a1c.labResults].reverse()}
+            renderItem={(entry) => (
+              <FigureRow
+                key={entry.id}
+                label={formatter.formatDate(getLocalDayIndex(entry), 'dayMonthYear')}
+                explanation={entry.note}
+                value={formatter.formatA1c(entry.percent)}
+                unit={formatter.a1cUnitLabel}
+                onPress={() => openEntrySheet({ mode: 'edit', entry })}
+              />
+            )}
+          />
+        </ChartCard>
       )}
     </Screen>
   );

@@ -29,7 +29,7 @@ export function ActivityTrendsScreen() {
           <EmptyState
             icon={HeartPulse}
             tone="low"
-            title={`No heart rate or activity in the last ${period.dayCount} days`}
+            title={`No heart rate or activity in ${period.dayCount} days`}
             message="Log them here, or allow your phone’s health data in Settings."
             action={{
               label: 'Add an activity',

@@ -11,7 +11,7 @@ import { useFormatter } from '@/stores/useFormatter';
 import { useTodayIndex } from '@/stores/useNow';
 import { useQuery } from '@/stores/useQuery';
 
-import { CalendarDay, IN_RANGE_LEVELS } from './components/CalendarDay';
+import { CalendarDay, GRID_TEXT_PROPS, IN_RANGE_LEVELS } from './components/CalendarDay';
 import { Footnote } from './components/Footnote';
 
 const LEGEND_ITEMS: LegendItem[] = [
@@ -63,7 +63,7 @@ export function CalendarScreen() {
               <Text
                 key={dayIndex}
                 variant="caption"
-                maxFontSizeMultiplier={1}
+                {...GRID_TEXT_PROPS}
                 className="flex-1 text-center"
               >
                 {formatter.formatDate(dayIndex, 'weekday')}

@@ -46,7 +46,7 @@ export function FingerPricksScreen() {
         <Card>
           <EmptyState
             icon={Droplet}
-            title={`No finger pricks in the last ${insights.period.dayCount} days`}
+            title={`No finger pricks in ${insights.period.dayCount} days`}
             action={{
               label: 'Add a reading',
               onPress: () => openEntrySheet({ mode: 'add', type: 'glucose' }),

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { View } from 'react-native';
 
-import { ChartCard, Icon, Screen } from '@/components';
+import { Card, ChartCard, Icon, Screen } from '@/components';
 import { RANGE_FILL_CLASSES } from '@/components/charts/RangeBar';
 import { formatDuration } from '@/domain/formatter';
 import { GLUCOSE_RANGE_LABELS, GLUCOSE_RANGES, type TargetRange } from '@/domain/glucose';
@@ -19,7 +19,7 @@ import { formatRangePercent } from '@/domain/statistics/summary';
 import { DAY_MS } from '@/domain/time';
 import { useFormatter } from '@/stores/useFormatter';
 
-import { FigureCard, FigureList, FigureRow } from './components/FigureRow';
+import { FigureList, FigureRow, FigureRows } from './components/FigureRow';
 import { Footnote } from './components/Footnote';
 import { NoGlucoseCard } from './components/NoGlucoseCard';
 import { PeriodSelector } from './components/PeriodSelector';
@@ -37,9 +37,13 @@ function RangesCard({ glucose, target }: { glucose: GlucoseInsights; target: Tar
           return (
             <FigureRow
               key={range}
-              leading={<View className={cn('h-9 w-1.5 rounded-full', RANGE_FILL_CLASSES[range])} />}
+              leading={
+                <View
+                  className={cn('w-1.5 self-stretch rounded-full', RANGE_FILL_CLASSES[range])}
+                />
+              }
               label={GLUCOSE_RANGE_LABELS[range]}
-              explanation={glucose.sensor ? `${bounds} · ${dailyTime} a day` : bounds}
+              explanation={glucose.sensor ? `${bounds}\n${dailyTime} a day` : bounds}
               value={formatRangePercent(rangePercents, range)}
             />
           );
@@ -90,14 +94,14 @@ export function GlucoseDetailScreen() {
       {glucose ? (
         <>
           <RangesCard glucose={glucose} target={target} />
-          <FigureCard>
-            {[
-              ...listGlucoseFigures(glucose, formatter),
-              ...listChangeFigures(glucose, period, formatter),
-            ].map((figure) => (
-              <FigureRow key={figure.label} {...figure} />
-            ))}
-          </FigureCard>
+          <Card className="py-3">
+            <FigureRows figures={listGlucoseFigures(glucose, formatter)} />
+          </Card>
+          {glucose.change && (
+            <ChartCard title="Change">
+              <FigureRows figures={listChangeFigures(glucose, period, formatter)} />
+            </ChartCard>
+          )}
           {goals.length > 0 && <GoalsCard goals={goals} />}
         </>
       ) : (

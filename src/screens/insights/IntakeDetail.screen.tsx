@@ -6,7 +6,7 @@ import { listIntakeFigures } from '@/domain/statistics/figures';
 import { openEntrySheet } from '@/stores/entrySheet.store';
 import { useFormatter } from '@/stores/useFormatter';
 
-import { FigureList, FigureRow } from './components/FigureRow';
+import { FigureRows } from './components/FigureRow';
 import { Footnote } from './components/Footnote';
 import { PeriodSelector } from './components/PeriodSelector';
 import { TrendCard } from './components/TrendCard';
@@ -25,11 +25,7 @@ export function IntakeDetailScreen() {
       {figures.length > 0 ? (
         <>
           <ChartCard title="Daily average">
-            <FigureList>
-              {figures.map((figure) => (
-                <FigureRow key={figure.label} {...figure} />
-              ))}
-            </FigureList>
+            <FigureRows figures={figures} />
           </ChartCard>
           <Footnote>
             Each average counts only the days on which you logged it, including today so far.
@@ -40,7 +36,7 @@ export function IntakeDetailScreen() {
           <EmptyState
             icon={Utensils}
             tone="carbs"
-            title={`No insulin or meals in the last ${period.dayCount} days`}
+            title={`No insulin or meals in ${period.dayCount} days`}
             action={{
               label: 'Add a meal',
               onPress: () => openEntrySheet({ mode: 'add', type: 'meal' }),

@@ -67,7 +67,7 @@ export function A1cCard({ a1c, onPress }: { a1c: A1cInsights; onPress?: () => vo
     missingMessage: 'No result yet',
   };
   return (
-    <ChartCard title="HbA1c" onPress={onPress}>
+    <ChartCard title={onPress ? 'HbA1c' : 'Latest'} onPress={onPress}>
       <View className={isStacked ? 'gap-3' : 'flex-row gap-4'}>
         <A1cValue {...(isLabMain ? lab : estimate)} isMain />
         {!isStacked && <View className="w-px bg-separator" />}

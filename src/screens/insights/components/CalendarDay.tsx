@@ -20,7 +20,8 @@ export const IN_RANGE_LEVELS = [
   className: string;
 }[];
 
-const MAX_FONT_SCALE = 1.1;
+/** Seven columns leave no room for larger text; each day's label serves large-text users. */
+export const GRID_TEXT_PROPS = { allowFontScaling: false, style: { fontSize: 13, lineHeight: 19 } };
 
 interface CalendarDayProps {
   dayIndex: number;
@@ -40,7 +41,7 @@ export function CalendarDay({ dayIndex, todayIndex, glucose }: CalendarDayProps)
   const hasLow = rangePercents !== undefined && rangePercents.low + rangePercents.veryLow > 0;
   const isFuture = dayIndex > todayIndex && !glucose;
   const description = [
-    formatter.formatDate(dayIndex, 'weekdayDayMonth'),
+    `${formatter.formatDate(dayIndex, 'weekday')} ${getDayOfMonth(dayIndex)}`,
     percent === undefined ? 'no readings' : `${percent} % in range`,
     ...(glucose?.source === 'manual' ? ['from finger pricks'] : []),
     ...(hasLow ? ['had a low'] : []),
@@ -60,18 +61,10 @@ export function CalendarDay({ dayIndex, todayIndex, glucose }: CalendarDayProps)
           dayIndex === todayIndex && 'border-foreground',
         )}
       >
-        <Text
-          variant="caption"
-          tone={isFuture ? 'muted' : 'foreground'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
+        <Text variant="caption" tone={isFuture ? 'muted' : 'foreground'} {...GRID_TEXT_PROPS}>
           {getDayOfMonth(dayIndex)}
         </Text>
-        <Text
-          variant="label"
-          className="font-bold tracking-tight"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
+        <Text variant="label" className="font-bold tracking-tight" {...GRID_TEXT_PROPS}>
           {percent}
         </Text>
         {hasLow && <View className="absolute bottom-0.5 size-1.5 rounded-full bg-very-low-fill" />}

@@ -3,7 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Card, Icon, Text, type Tone, useIsLargeText, ValueText } from '@/components';
+import { Icon, Text, type Tone, useIsLargeText, ValueText } from '@/components';
+import type { Figure } from '@/domain/statistics/figures';
 
 interface FigureRowProps {
   label: string;
@@ -23,9 +24,9 @@ const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 border-t border-separa
 export function FigureRow(props: FigureRowProps) {
   const { label, explanation, value, unit, tone, isPlaceholder, leading, onPress } = props;
   const isStacked = useIsLargeText();
-  const description = [`${label}: ${value}${unit ? ` ${unit}` : ''}`, explanation]
+  const description = [label, explanation, unit ? `${value} ${unit}` : value]
     .filter(Boolean)
-    .join('. ');
+    .join(', ');
   const content = (
     <>
       {leading}
@@ -79,10 +80,12 @@ export function FigureList({ children }: { children: ReactNode }) {
   );
 }
 
-export function FigureCard({ children }: { children: ReactNode }) {
+export function FigureRows({ figures }: { figures: readonly Figure[] }) {
   return (
-    <Card className="py-3">
-      <FigureList>{children}</FigureList>
-    </Card>
+    <FigureList>
+      {figures.map((figure) => (
+        <FigureRow key={figure.label} {...figure} />
+      ))}
+    </FigureList>
   );
 }

@@ -10,7 +10,7 @@ export function NoGlucoseCard({ period }: { period: Period }) {
     <Card className="gap-0">
       <EmptyState
         icon={ChartLine}
-        title={`No glucose readings in the last ${period.dayCount} days`}
+        title={`No readings in ${period.dayCount} days`}
         message="Your average and time in range appear with the first reading."
         action={{
           label: 'Add a reading',

@@ -8,7 +8,7 @@ export function NoSensorCard({ period }: { period: Period }) {
     <Card>
       <EmptyState
         icon={Activity}
-        title={`No sensor readings in the last ${period.dayCount} days`}
+        title={`No sensor readings in ${period.dayCount} days`}
         message="Choose a longer period, or connect a sensor in Settings."
       />
     </Card>
