@@ -130,6 +130,16 @@ describe('CSV round trip', () => {
     );
   });
 
+  it('gives a row that was copied to another day its own id', async () => {
+    const source = await startTestServices();
+    source.services.diary.addEntries([buildEntry('meal')]);
+    const text = await exportCsvText(source);
+    const copiedRow = text.split('\r\n')[1]!.replace('2026-06-15', '2026-06-14');
+    const { services } = await startTestServices();
+    await importText(services, text + copiedRow);
+    expect(new Set(listAllEntries(services).map(({ id }) => id)).size).toBe(2);
+  });
+
   it('converts pounds and mmol/mol back', async () => {
     const source = await startTestServices({ profile: { weightUnit: 'lb', a1cUnit: 'mmolMol' } });
     source.services.diary.addEntries([

@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test';
 import { buildClarityCsv, buildClarityReadings, buildLibreViewCsv } from '../fakes/exportFiles';
 import { chooseFile, clickButton, downloadFile, openDataScreen } from '../support/dataPage';
 import { openApp, openTab } from '../support/openApp';
+import { ONBOARDING_STEPS, openOnboardingStep } from '../support/openOnboardingStep';
 
 /** 14 days at a constant 154 mg/dL, which is an estimated HbA1c of 7.0 %. */
 const CLARITY_TEXT = buildClarityCsv(buildClarityReadings('2026-10-14T13:55:00', 14 * 288));
@@ -31,6 +32,33 @@ test('an import is undone from the list of imports', async ({ page }) => {
   expect(
     await page.evaluate(() => window.evenday.services.repository.readings.listUtcDays()),
   ).toEqual([]);
+});
+
+test('a cancelled import is listed as incomplete', async ({ page }) => {
+  await openApp(page, { scenario: 'empty' });
+  await openDataScreen(page, 'Import history');
+  const text = buildClarityCsv(buildClarityReadings('2026-10-14T13:55:00', 40 * 288));
+  await chooseFile(page, 'Choose a file', 'clarity.csv', text);
+  await expect(page.getByLabel('Sensor readings: 11,520')).toBeVisible();
+  // Holds the task at each yield until the test resumes it.
+  await page.evaluate(() => {
+    window.evenday.fakes.clock.yieldToEventLoop = () =>
+      new Promise((resolve) => addEventListener('resumeTask', () => resolve()));
+  });
+  await clickButton(page, 'Import');
+  await clickButton(page, 'Cancel');
+  await page.evaluate(() => dispatchEvent(new Event('resumeTask')));
+  await expect(page.getByRole('button', { name: /^Dexcom Clarity, Incomplete/ })).toBeVisible();
+});
+
+test('an import in onboarding returns to its last step', async ({ page }) => {
+  await openApp(page, { scenario: 'first-launch' });
+  await openOnboardingStep(page, ONBOARDING_STEPS.at(-1)!);
+  await page.getByRole('button', { name: /^Import history/ }).click();
+  await chooseFile(page, 'Choose a file', 'clarity.csv', CLARITY_TEXT);
+  await clickButton(page, 'Import');
+  await clickButton(page, 'Continue');
+  await expect(page.getByText('Imported from Dexcom Clarity')).toBeVisible();
 });
 
 test('an ambiguous date is asked about and the answer sets the period', async ({ page }) => {

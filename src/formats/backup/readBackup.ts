@@ -20,7 +20,7 @@ import {
   isBackupText,
 } from './backupRecords';
 
-/** Ten years need about 60 MB with a five-minute sensor and 250 MB with a one-minute sensor. */
+/** Ten years need about 40 MB with a five-minute sensor and 250 MB with a one-minute sensor. */
 export const MAX_BACKUP_BYTES = 500 * MEGABYTE;
 
 const CHOOSE_BACKUP_ADVICE = 'Choose the file whose name starts with “evenday-backup”.';

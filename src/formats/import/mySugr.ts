@@ -32,11 +32,11 @@ const COLUMNS = {
 
 const HEADER_PATTERNS = {
   [COLUMNS.penInsulin]: /\bpen\b/,
-  [COLUMNS.basalInsulin]: /^basal/,
+  [COLUMNS.basalInsulin]: /^basal.?inje[ck]tion/,
   [COLUMNS.correctionInsulin]: /[ck]orre[ck]t/,
   [COLUMNS.carbs]: /fa[ck]tor/,
   [COLUMNS.ketones]: /keton/,
-  [COLUMNS.medication]: /^medi[ck]/,
+  [COLUMNS.medication]: /^(medication|medicin)$/,
 };
 
 /** Tags are translated. The first match wins, because a fasting reading is also before a meal. */

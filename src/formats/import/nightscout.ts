@@ -1,8 +1,8 @@
 import { createGlucoseValue, type GlucoseValue } from '@/domain/glucose';
 import { createZonedTime, SECOND_MS } from '@/domain/time';
-import type { Trend } from '@/domain/trend';
 import { convertMgdlToMmol } from '@/domain/units';
 import type { PickedFile } from '@/platform/files/fileAccess';
+import { TRENDS_BY_DIRECTION } from '@/platform/sensor/companion/sgvEntries';
 
 import { normalizeCell, parseCellNumber } from '../text/cellValues';
 import { FileRefusal } from '../text/fileRefusal';
@@ -20,16 +20,6 @@ const HIGH_LIMIT_MGDL = 400;
 const ABOVE_RANGE_SENTINEL = 401;
 /** 1973. A smaller `date` is in seconds or is not a date. */
 const MIN_TIME_MS = 1e11;
-
-const TRENDS_BY_DIRECTION = new Map<string, Trend>([
-  ['doubleup', 'up2'],
-  ['singleup', 'up2'],
-  ['fortyfiveup', 'up'],
-  ['flat', 'flat'],
-  ['fortyfivedown', 'down'],
-  ['singledown', 'down2'],
-  ['doubledown', 'down2'],
-]);
 
 type NightscoutEntry = Record<string, unknown>;
 type Skip = [reason: SkipReason, value?: unknown];
@@ -87,7 +77,7 @@ function readEntry(entry: NightscoutEntry, file: ParsedFile, options: ParseOptio
     timeMs: time.timeMs,
     offsetMinutes: time.offsetMinutes,
     glucose: createSensorGlucose(valueMgdl),
-    trend: TRENDS_BY_DIRECTION.get(readKeyword(entry.direction)) ?? null,
+    trend: TRENDS_BY_DIRECTION.get(entry.direction) ?? null,
     externalId: null,
     origin: typeof entry.device === 'string' ? entry.device : '',
   });

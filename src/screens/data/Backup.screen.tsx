@@ -29,7 +29,7 @@ export function BackupScreen() {
         icon={isCurrent ? ShieldCheck : Archive}
         tone={isCurrent ? 'inRange' : overdueTone}
         title={summary}
-        message="Your diary is only on this phone. Save a backup somewhere else about once a month."
+        message="Your diary is only on this phone. Save a copy elsewhere every month."
       />
       <DiaryContents
         title="In the backup"

@@ -13,7 +13,7 @@ import { ImportPreview } from './components/ImportPreview';
 import { ImportSources } from './components/ImportSources';
 import { PastImports } from './components/PastImports';
 import { TaskScreen } from './components/TaskScreen';
-import { describeCounts, formatPeriod } from './formatting';
+import { describeAdditions } from './formatting';
 import { useImportFlow } from './hooks/useImportFlow';
 
 function FinishButton() {
@@ -28,14 +28,15 @@ function FinishButton() {
 
 export function ImportScreen() {
   const formatter = useFormatter();
-  const { task, step, chooseFile, previewFile, applyImport, undoImport } = useImportFlow();
+  const { task, step, chooseFile, previewFile, canApplyImport, applyImport, undoImport } =
+    useImportFlow();
 
   const footer =
     step.name === 'start' ? (
       <Button label="Choose a file" onPress={chooseFile} />
     ) : (
       <>
-        {step.name === 'preview' && step.plan.days.length > 0 && (
+        {step.name === 'preview' && canApplyImport(step.plan) && (
           <Button label="Import" onPress={() => applyImport(step.plan)} />
         )}
         {step.name === 'done' && <FinishButton />}
@@ -51,7 +52,7 @@ export function ImportScreen() {
             <HeadlineCard
               icon={Download}
               title="Bring your history with you"
-              message="You see what will be added before anything changes, and you can undo it later."
+              message="You see what will be added first, and you can undo it later."
             />
           )}
           <PastImports onUndo={undoImport} />
@@ -71,7 +72,7 @@ export function ImportScreen() {
             icon={CircleCheck}
             tone="inRange"
             title="Import complete"
-            message={`Added ${describeCounts(step.plan.newCounts, formatter)}, ${formatPeriod(step.plan, formatter)}.`}
+            message={describeAdditions(step.newCounts, formatter)}
           />
           <PastImports onUndo={undoImport} />
         </>

@@ -14,7 +14,7 @@ import { useFormatter } from '@/stores/useFormatter';
 import { HeadlineCard } from './components/HeadlineCard';
 import { RestoreSummary } from './components/RestoreSummary';
 import { TaskScreen } from './components/TaskScreen';
-import { describeCounts } from './formatting';
+import { describeAdditions } from './formatting';
 import { READ_FAILURE_MESSAGE, useFileTask } from './hooks/useFileTask';
 
 type RestoreStep = { name: 'start' } | { name: 'preview' | 'done'; preview: RestorePreview };
@@ -63,14 +63,14 @@ function RestoreIntroduction({ hasHeadline }: { hasHeadline: boolean }) {
 }
 
 function RestoreResult({ preview }: { preview: RestorePreview }) {
-  const addedText = describeCounts(preview.newCounts, useFormatter());
+  const formatter = useFormatter();
   return (
     <>
       <HeadlineCard
         icon={CircleCheck}
         tone="inRange"
         title="Backup restored"
-        message={addedText ? `Added ${addedText}.` : 'Your diary is up to date.'}
+        message={describeAdditions(preview.newCounts, formatter)}
       />
       <Notice
         title="On a new phone?"

@@ -95,9 +95,14 @@ function planReadings(
   return hasLocalTimes ? removeZoneShiftedReadings(repository, dayIndex, newReadings) : newReadings;
 }
 
-function createEntries(file: ParsedFile, dayIndex: number, importId: string): Entry[] {
+/** `usedIds` collects the ids of the whole file. */
+function createEntries(
+  file: ParsedFile,
+  dayIndex: number,
+  importId: string,
+  usedIds: Set<string>,
+): Entry[] {
   const occurrencesByKey = new Map<string, number>();
-  const usedIds = new Set<string>();
   return (file.entriesByDay.get(dayIndex) ?? []).map(({ values, id: fileId, ...fields }) => {
     const contentKey = getContentKey(fields, values, fields.note);
     const occurrence = occurrencesByKey.get(contentKey) ?? 0;
@@ -150,16 +155,13 @@ export async function planImport(
   const importId = createImportId(file, sizeBytes);
   const index = await buildEntryIndex(repository, scaleProgress(reportProgress, 0, 0.2));
   const newCounts: RecordCounts = {};
+  const usedIds = new Set<string>();
   const days: ImportPlan['days'] = [];
   const utcDays = sortDays([...file.readingsByDay.keys(), ...file.entriesByDay.keys()]);
   await runSteps(utcDays, scaleProgress(reportProgress, 0.2, 1), (dayIndex) => {
     const readings = planReadings(repository, file, dayIndex, importId);
-    const entries = planEntries(
-      repository,
-      index,
-      dayIndex,
-      createEntries(file, dayIndex, importId),
-    );
+    const fileEntries = createEntries(file, dayIndex, importId, usedIds);
+    const entries = planEntries(repository, index, dayIndex, fileEntries);
     file.readingsByDay.delete(dayIndex);
     file.entriesByDay.delete(dayIndex);
 

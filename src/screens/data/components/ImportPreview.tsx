@@ -23,8 +23,14 @@ export function ImportPreview({ plan, fileName }: { plan: ImportPlan; fileName: 
         detail={`${formatPeriod(plan, formatter)} · ${GLUCOSE_UNIT_LABELS[plan.unit]}`}
         fileName={fileName}
       />
+      {skippedRows.some(({ reason }) => SKIP_REASONS[reason].isFault) && (
+        <Notice
+          kind="warning"
+          message="Part of this file cannot be used. See what is left out below."
+        />
+      )}
       {plan.days.length === 0 ? (
-        <Notice title="Nothing new" message="Your diary already has everything in this file." />
+        <Notice title="Nothing new" message="This file adds nothing to your diary." />
       ) : (
         <SettingsGroup
           title="Will be added"

@@ -87,7 +87,7 @@ export function RestoreSummary(props: RestoreSummaryProps) {
           <CountRow icon={AlarmClock} iconTone="muted" title="Reminders" count={reminders} />
         </SettingsGroup>
       ) : (
-        <Notice title="Nothing new" message="Your diary already has everything in this backup." />
+        <Notice title="Nothing new" message="This backup adds no readings or entries." />
       )}
       {preview.unchangedCount > 0 && (
         <SettingsGroup title="Stays as it is">

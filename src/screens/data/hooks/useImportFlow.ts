@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { requestConfirmation, showToast } from '@/components';
-import type { ImportRecord } from '@/domain/imports';
+import type { ImportRecord, RecordCounts } from '@/domain/imports';
 import type { DateOrderQuestion } from '@/formats/import/parseOptions';
 import type { DateOrder } from '@/formats/text/dates';
 import type { PickedFile } from '@/platform/files/fileAccess';
@@ -14,7 +14,7 @@ type ImportStep =
   | { name: 'start' }
   | { name: 'dateOrder'; file: PickedFile; question: DateOrderQuestion }
   | { name: 'preview'; fileName: string; plan: ImportPlan }
-  | { name: 'done'; plan: Omit<ImportPlan, 'days'> };
+  | { name: 'done'; newCounts: RecordCounts };
 
 const READ_TASK = { title: 'Reading the file', failureMessage: READ_FAILURE_MESSAGE };
 
@@ -55,12 +55,17 @@ export function useImportFlow() {
     if (file) await previewFile(file);
   }
 
+  /** An import that stopped after its last day has nothing to add, and still has to be completed. */
+  function canApplyImport({ days, importId }: ImportPlan): boolean {
+    const history = fileImport.history.getState();
+    return days.length > 0 || history.some(({ id, isComplete }) => id === importId && !isComplete);
+  }
+
   async function applyImport(plan: ImportPlan): Promise<void> {
     const result = await task.runTask(IMPORT_TASK, (options) =>
       fileImport.applyImport(plan, options),
     );
-    const { days, ...summary } = plan;
-    setStep(result ? { name: 'done', plan: summary } : { name: 'start' });
+    setStep(result ? { name: 'done', newCounts: plan.newCounts } : { name: 'start' });
   }
 
   async function undoImport(record: ImportRecord): Promise<void> {
@@ -79,5 +84,5 @@ export function useImportFlow() {
     if (result) showToast({ message: 'Import undone' });
   }
 
-  return { task, step, chooseFile, previewFile, applyImport, undoImport };
+  return { task, step, chooseFile, previewFile, canApplyImport, applyImport, undoImport };
 }
