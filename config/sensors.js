@@ -36,6 +36,7 @@ module.exports = (config) => ({
       },
     ],
     'expo-background-task',
+    './config/withLegacyLocationPermission',
     './config/withLoopbackCleartext',
   ],
 });

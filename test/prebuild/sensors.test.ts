@@ -54,6 +54,12 @@ describe('Android', () => {
     expect(findTag(manifest, 'android.permission.BLUETOOTH_SCAN')).toContain('neverForLocation');
   });
 
+  it('limits the location permission to Android 11 and earlier', () => {
+    expect(findTag(manifest, 'android.permission.ACCESS_FINE_LOCATION')).toContain(
+      'android:maxSdkVersion="30"',
+    );
+  });
+
   it('gives the foreground service the connectedDevice type', () => {
     expect(findTag(manifest, 'app.notifee.core.ForegroundService')).toContain(
       'android:foregroundServiceType="connectedDevice"',

@@ -44,7 +44,7 @@ function SnoozeCard({ kind, endText }: { kind: AlertKind; endText: string }) {
         <CardHeading
           icon={BellOff}
           tone="muted"
-          title={ALERT_LABELS[kind]}
+          title={`${ALERT_LABELS[kind]} alert`}
           description={`Snoozed until ${endText}`}
         />
         <PillButton

@@ -40,7 +40,7 @@ export function AlertsScreen() {
           {...alertsSwitch}
           icon={Bell}
           title="Glucose alerts"
-          description={alertsSwitch.value ? 'At most one of each kind every 30 minutes' : 'Off'}
+          description={alertsSwitch.value ? 'On' : 'Off'}
         />
       </SettingsGroup>
       <AlertPermissionNotice />
@@ -51,7 +51,10 @@ export function AlertsScreen() {
         message="Your phone’s mute switch or Do Not Disturb can silence Evenday’s alerts."
       />
       {alertsSwitch.value && (
-        <SettingsGroup title="Alert me for">
+        <SettingsGroup
+          title="Alert me for"
+          footer="Each kind is sent at most once every 30 minutes."
+        >
           <AlertKindRows />
         </SettingsGroup>
       )}

@@ -36,7 +36,7 @@ const SOURCES_BY_BRAND: Record<SensorBrand, SourceKind[]> = {
 
 export const BRAND_NOTES: Record<SensorBrand, string> = {
   dexcom:
-    'The Dexcom app shares readings three hours late. They count in your statistics, but Evenday can’t alert you from them.',
+    'The Dexcom app passes readings to your phone’s health app three hours late. Those count in your statistics, but can’t alert you.',
   libre:
     'Libre sensors can’t connect to Evenday directly. Another app has to receive the readings and share them.',
   smartGuide: 'A sensor connects to one app at a time, so its own app may stop getting readings.',

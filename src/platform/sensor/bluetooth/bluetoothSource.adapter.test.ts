@@ -181,6 +181,29 @@ describe('session', () => {
     },
   );
 
+  it('takes no old record for a recent one when it syncs after the clock was set back', async () => {
+    const { services, connectSensor, measureNext, clock, notifications } = await setUp();
+    await connectSensor();
+    for (const valueMgdl of [60, 60, 100, 100, 100, 100]) await measureNext(valueMgdl);
+    notifications.delivered.length = 0;
+
+    clock.setTime(clock.getTimeMs() - 26 * MINUTE_MS);
+    await services.sensor.refresh();
+    await clock.yieldToEventLoop();
+
+    expect(notifications.delivered).toEqual([]);
+  });
+
+  it('alerts for a live low during an unanswered backfill from a sensor whose clock lags', async () => {
+    const { connectSensor, measureNext, manager, notifications } = await setUp();
+    Object.assign(manager, { answersRecordRequests: false, clockErrorMs: -6 * MINUTE_MS });
+    await connectSensor();
+
+    await measureNext(60);
+
+    expect(notifications.listDeliveredChannels()).toEqual(['low']);
+  });
+
   it('discards a corrupt packet and fetches its record again', async () => {
     const { connectSensor, manager, clock, listValues } = await setUp();
     await connectSensor();

@@ -108,7 +108,7 @@ export class BluetoothSensorSource extends BaseSensorSource {
     if (!this.session && sincePairingFailureMs >= PAIRING_RETRY_DELAY_MS) void this.connectSensor();
     await Promise.all([
       this.startForegroundService(),
-      !this.attempt && this.session?.requestBackfill(),
+      !this.attempt && this.session?.syncRecords(),
     ]);
   }
 

@@ -8,6 +8,7 @@ import { type Bytes, calculateCrc } from './binary';
 import { type CgmMeasurement, parseMeasurements } from './cgmMeasurement';
 import {
   type CgmCharacteristic,
+  type CgmStatus,
   encodeRecordRequest,
   isRecordRequestComplete,
   parseCrcSupport,
@@ -59,7 +60,8 @@ export class CgmSession {
     const isCrcRequired = parseCrcSupport(await link.readValue('feature'));
     if (isCrcRequired === null) throw new Error('Malformed CGM Feature value');
     this.isCrcRequired = isCrcRequired;
-    await this.readTimeBase();
+    const { isSessionStopped } = await this.readTimeBase();
+    if (!isSessionStopped) this.options.setStatus('listening');
     await link.enableNotifications('measurement');
     try {
       await link.enableNotifications('recordAccess');
@@ -75,12 +77,23 @@ export class CgmSession {
     await this.finishBackfill(false);
   }
 
+  /** Reads the time first: after a clock change, old records must not be taken for recent ones. */
+  async syncRecords(): Promise<void> {
+    if (this.getActiveBackfill()) return;
+    if (await this.refreshTimeBase()) await this.requestBackfill();
+  }
+
+  async handleValue(characteristic: CgmCharacteristic, value: Bytes): Promise<void> {
+    if (characteristic === 'recordAccess')
+      await this.finishBackfill(isRecordRequestComplete(value));
+    if (characteristic === 'measurement') await this.handlePacket(value);
+  }
+
   /** Resolves when the request is sent. Does nothing while a backfill is making progress. */
-  async requestBackfill(): Promise<void> {
+  private async requestBackfill(): Promise<void> {
     const { clock, link, getResumeTimeMs, logError } = this.options;
     const nowMs = clock.getTimeMs();
-    const idleMs = this.backfill ? Math.abs(nowMs - this.backfill.lastActivityMs) : Infinity;
-    if (!this.timeBase || idleMs < BACKFILL_TIMEOUT_MS) return;
+    if (!this.timeBase || this.getActiveBackfill()) return;
 
     void this.finishBackfill(false);
     const { startMs } = this.timeBase;
@@ -95,12 +108,6 @@ export class CgmSession {
     }
   }
 
-  async handleValue(characteristic: CgmCharacteristic, value: Bytes): Promise<void> {
-    if (characteristic === 'recordAccess')
-      await this.finishBackfill(isRecordRequestComplete(value));
-    if (characteristic === 'measurement') await this.handlePacket(value);
-  }
-
   private async handlePacket(packet: Bytes): Promise<void> {
     const measurements = parseMeasurements(packet, this.isCrcRequired);
     if (!measurements) {
@@ -111,7 +118,7 @@ export class CgmSession {
       this.isBackfillPending = true;
       return this.requestBackfill();
     }
-    const { backfill } = this;
+    const backfill = this.getActiveBackfill();
     const isLive = ({ sessionMinutes }: CgmMeasurement) =>
       !backfill || sessionMinutes >= backfill.liveMinutes;
     const storedMeasurements = measurements.filter((measurement) => !isLive(measurement));
@@ -123,11 +130,11 @@ export class CgmSession {
   }
 
   private async emitLiveMeasurements(measurements: CgmMeasurement[]): Promise<void> {
-    const { emitBatch, logError, setStatus } = this.options;
+    const { emitBatch, setStatus } = this.options;
     const newest = measurements.at(-1);
     if (!newest) return;
     if (!this.isCurrent(newest)) {
-      await this.readTimeBase().catch((error: unknown) => logError('read CGM time', error));
+      await this.refreshTimeBase();
     }
     if (newest.isSessionStopped) setStatus('sensorEnded');
     else setStatus(newest.glucose ? 'listening' : 'sensorError');
@@ -151,7 +158,25 @@ export class CgmSession {
     }
   }
 
-  private async readTimeBase(): Promise<void> {
+  private getActiveBackfill(): Backfill | null {
+    const { backfill } = this;
+    const nowMs = this.options.clock.getTimeMs();
+    const isActive = backfill && Math.abs(nowMs - backfill.lastActivityMs) < BACKFILL_TIMEOUT_MS;
+    return isActive ? backfill : null;
+  }
+
+  /** Keeps the previous time base and returns false when the read fails. */
+  private async refreshTimeBase(): Promise<boolean> {
+    try {
+      await this.readTimeBase();
+      return true;
+    } catch (error) {
+      this.options.logError('read CGM time', error);
+      return false;
+    }
+  }
+
+  private async readTimeBase(): Promise<CgmStatus> {
     const { clock, link, sensor, setStatus } = this.options;
     const startValue = await link.readValue('sessionStart');
     const status = parseStatus(await link.readValue('status'), this.isCrcRequired);
@@ -165,7 +190,8 @@ export class CgmSession {
     );
     const sessionKey = calculateCrc(keyBytes).toString(36);
     this.timeBase = startMs === null ? null : { startMs, sessionKey };
-    setStatus(status.isSessionStopped ? 'sensorEnded' : 'listening');
+    if (status.isSessionStopped) setStatus('sensorEnded');
+    return status;
   }
 
   private isCurrent({ sessionMinutes }: CgmMeasurement): boolean {

@@ -17,7 +17,7 @@ export function SnoozeButtons({ kind, onSnoozed }: { kind: AlertKind; onSnoozed?
   }
 
   return (
-    <View className="-my-1 flex-row flex-wrap gap-x-2">
+    <View className="-my-1 flex-row flex-wrap gap-x-2 gap-y-1">
       {SNOOZE_MINUTES[kind].map((durationMinutes) => {
         const label = formatDuration(durationMinutes * MINUTE_MS);
         return (

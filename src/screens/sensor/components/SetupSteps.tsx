@@ -1,19 +1,23 @@
 import { View } from 'react-native';
 
-import { Card, Text } from '@/components';
+import { Card, Text, useIsLargeText } from '@/components';
 
 export function SetupSteps({ steps }: { steps: readonly string[] }) {
+  const isLargeText = useIsLargeText();
   return (
     <Card className="gap-4">
       <Text variant="heading">How to connect</Text>
       {steps.map((step, index) => (
-        <View key={step} className="flex-row items-start gap-3">
+        <View
+          key={step}
+          className={isLargeText ? 'items-start gap-1' : 'flex-row items-start gap-3'}
+        >
           <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-surface-secondary px-2">
             <Text variant="label" className="font-semibold">
               {index + 1}
             </Text>
           </View>
-          <Text className="flex-1 pt-0.5">{step}</Text>
+          <Text className={isLargeText ? 'w-full' : 'min-w-0 flex-1 pt-0.5'}>{step}</Text>
         </View>
       ))}
     </Card>
