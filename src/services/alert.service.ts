@@ -64,10 +64,13 @@ export class AlertService implements ServiceLifecycle {
   start(): void {
     const { adapters, profile, time } = this.context;
     this.subscriptions = [
-      adapters.notifications.onResponse((response) => this.handleResponse(response)),
       profile.state.subscribe(() => void this.updateNoReadingsAlert()),
       time.tickMs.subscribe(() => this.noReadingsAlert.reportIfFired()),
     ];
+    // Last, so that a failure of the adapter leaves the other subscriptions in place.
+    this.subscriptions.push(
+      adapters.notifications.onResponse((response) => this.handleResponse(response)),
+    );
   }
 
   async refresh(): Promise<void> {

@@ -1,10 +1,11 @@
-import { useEffect } from 'react';
-
 import { showTab } from '@/navigation/navigation';
-import { useServices } from '@/stores/ServicesContext';
+import type { Services } from '@/services/services';
+import { useSubscription } from '@/stores/useSubscription';
+
+const subscribeToOpenedAlerts = ({ alerts }: Services) =>
+  alerts.onAlertOpened(() => showTab('Today'));
 
 /** Shows Today when the user taps an alert. */
 export function useAlertNavigation(): void {
-  const { alerts } = useServices();
-  useEffect(() => alerts.onAlertOpened(() => showTab('Today')), [alerts]);
+  useSubscription(subscribeToOpenedAlerts);
 }
