@@ -170,7 +170,7 @@ export function drawDayThumbnail(
   );
   return [
     createTargetBand(scales, target, size.width),
+    ...createRangeDots(outsidePoints, scales, target, 2.6),
     { path: buildTracePath(points, scales), color: 'foreground', strokeWidth: 0.9 },
-    ...createRangeDots(outsidePoints, scales, target, 1.8),
   ];
 }
