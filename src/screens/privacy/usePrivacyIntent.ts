@@ -1,13 +1,11 @@
-import { useEffect } from 'react';
-
 import { navigationRef } from '@/navigation/navigation';
-import { useServices } from '@/stores/ServicesContext';
+import type { Services } from '@/services/services';
+import { useSubscription } from '@/stores/useSubscription';
+
+const subscribeToPolicyRequests = ({ health }: Services) =>
+  health.subscribeToPolicyRequests(() => navigationRef.navigate('Privacy'));
 
 /** Shows the privacy policy when Health Connect asks for it, also during onboarding. */
 export function usePrivacyIntent(): void {
-  const { health } = useServices();
-  useEffect(
-    () => health.subscribeToPolicyRequests(() => navigationRef.navigate('Privacy')),
-    [health],
-  );
+  useSubscription(subscribeToPolicyRequests);
 }

@@ -1,13 +1,12 @@
-import { useEffect } from 'react';
-
 import { requestConfirmation } from '@/components';
 import type { ReminderTarget } from '@/domain/reminders';
+import type { Services } from '@/services/services';
 import {
   type EntrySheetRequest,
   openEntrySheet,
   useEntrySheetStore,
 } from '@/stores/entrySheet.store';
-import { useServices } from '@/stores/ServicesContext';
+import { useSubscription } from '@/stores/useSubscription';
 
 function createSheetRequest({ kind, medicationId, context }: ReminderTarget): EntrySheetRequest {
   switch (kind) {
@@ -35,11 +34,10 @@ async function openReminderForm(target: ReminderTarget): Promise<void> {
   openEntrySheet(createSheetRequest(target));
 }
 
+const subscribeToOpenedReminders = ({ reminders }: Services) =>
+  reminders.subscribeToOpenedReminders((target) => void openReminderForm(target));
+
 /** Opens the pre-filled form when a reminder is tapped. */
 export function useReminderNavigation(): void {
-  const { reminders } = useServices();
-  useEffect(
-    () => reminders.subscribeToOpenedReminders((target) => void openReminderForm(target)),
-    [reminders],
-  );
+  useSubscription(subscribeToOpenedReminders);
 }
