@@ -1,13 +1,15 @@
 import { type CurrentGlucose, getCurrentGlucose } from '@/domain/currentGlucose';
 import type { CommonEntryFields, Entry, EntryOf } from '@/domain/entries';
 import type { SensorReading } from '@/domain/readings';
-import type { ReadableState } from '@/domain/state';
+import { type ReadableState, WritableState } from '@/domain/state';
 import { type GlucoseSeries, splitSeriesByLocalDay } from '@/domain/statistics/series';
 import {
+  compareByTime,
   createZonedTime,
   DAY_MS,
   getRecentRange,
   getUtcDayIndex,
+  isInTimeRange,
   type TimeRange,
 } from '@/domain/time';
 import type { PlatformAdapters } from '@/platform/adapters';
@@ -26,6 +28,8 @@ export class DiaryService {
   readonly entryChanges: ReadableState<EntryChangeEvent>;
   readonly readingChanges: ReadableState<number>;
   readonly unreadableRecordChanges: ReadableState<number>;
+  /** Sensor readings that are held in memory because their write failed, in any order. */
+  readonly unsavedReadings: WritableState<readonly SensorReading[]>;
 
   constructor(
     private readonly adapters: PlatformAdapters,
@@ -34,6 +38,8 @@ export class DiaryService {
     this.entryChanges = repository.entries.lastChange;
     this.readingChanges = repository.readings.revision;
     this.unreadableRecordChanges = repository.records.unreadableRevision;
+    this.unsavedReadings = new WritableState<readonly SensorReading[]>([], adapters.logError);
+    this.unsavedReadings.subscribe(() => repository.readings.notifyChange());
   }
 
   /** The common fields of a new manual entry. Saving one id twice on a day stores one entry. */
@@ -104,8 +110,14 @@ export class DiaryService {
     return undefined;
   }
 
+  /** Includes unsaved readings, so that a full disk never leaves an old value on display. */
   listReadings(range: TimeRange): SensorReading[] {
-    return this.repository.readings.listInRange(range);
+    const storedReadings = this.repository.readings.listInRange(range);
+    const unsavedReadings = this.unsavedReadings
+      .getState()
+      .filter(({ timeMs }) => isInTimeRange(timeMs, range));
+    if (unsavedReadings.length === 0) return storedReadings;
+    return [...storedReadings, ...unsavedReadings].sort(compareByTime);
   }
 
   listDayReadings(dayIndex: number): SensorReading[] {

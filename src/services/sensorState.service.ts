@@ -43,7 +43,7 @@ export class SensorStateService implements ServiceLifecycle {
     this.progressDocument = new BestEffortDocument(repository, SENSOR_PROGRESS_DOCUMENT);
     this.writableState = new WritableState(this.deriveState(), adapters.logError);
     this.sourceStatus = new WritableState<SourceStatus>('stopped', adapters.logError);
-    this.unsavedReadings = new WritableState<readonly SensorReading[]>([], adapters.logError);
+    this.unsavedReadings = context.diary.unsavedReadings;
     this.state = this.writableState;
     this.selection = this.selectionDocument;
     this.progress = this.progressDocument;

@@ -3,11 +3,17 @@ import { View } from 'react-native';
 import { Text } from '../Text';
 
 export const AXIS_LABEL_HEIGHT = 18;
-const LABEL_WIDTH = 64;
+const LABEL_WIDTH = 96;
 const ALIGNMENTS = {
   start: { className: 'items-start', offset: 0 },
   middle: { className: 'items-center', offset: LABEL_WIDTH / 2 },
   end: { className: 'items-end', offset: LABEL_WIDTH },
+};
+
+/** Text in a chart has a fixed size; the chart's summary serves large-text users. */
+export const FIXED_TEXT_PROPS = {
+  allowFontScaling: false,
+  style: { fontSize: 13, lineHeight: AXIS_LABEL_HEIGHT },
 };
 
 interface AxisLabelProps {
@@ -19,7 +25,6 @@ interface AxisLabelProps {
   anchor?: keyof typeof ALIGNMENTS;
 }
 
-/** Text inside a ChartFrame. Its size is fixed; the chart's summary serves large-text users. */
 export function AxisLabel({ text, x, y, anchor = 'middle' }: AxisLabelProps) {
   const { className, offset } = ALIGNMENTS[anchor];
   return (
@@ -33,7 +38,7 @@ export function AxisLabel({ text, x, y, anchor = 'middle' }: AxisLabelProps) {
         height: AXIS_LABEL_HEIGHT,
       }}
     >
-      <Text variant="caption" maxFontSizeMultiplier={1} numberOfLines={1}>
+      <Text variant="caption" {...FIXED_TEXT_PROPS} numberOfLines={1}>
         {text}
       </Text>
     </View>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Text } from '../Text';
+import { FIXED_TEXT_PROPS } from './AxisLabel';
 
 const LABEL_MARGIN = 10;
 
@@ -28,11 +29,11 @@ export function ChartCursor({ x, y, width, height, title, detail }: ChartCursorP
         />
       )}
       <View className="absolute top-0 rounded-xl bg-foreground px-2.5 py-1.5" style={labelPosition}>
-        <Text variant="label" maxFontSizeMultiplier={1.2} className="font-bold text-background">
+        <Text variant="label" {...FIXED_TEXT_PROPS} className="font-bold text-background">
           {title}
         </Text>
         {detail ? (
-          <Text variant="caption" maxFontSizeMultiplier={1.2} className="text-background">
+          <Text variant="caption" {...FIXED_TEXT_PROPS} className="text-background">
             {detail}
           </Text>
         ) : null}

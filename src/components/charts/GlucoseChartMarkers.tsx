@@ -7,7 +7,7 @@ import type { Formatter } from '@/domain/formatter';
 
 import { Text } from '../Text';
 import { TONE_CLASSES } from '../theme';
-import { AxisLabel } from './AxisLabel';
+import { AxisLabel, FIXED_TEXT_PROPS } from './AxisLabel';
 
 export const MARKER_ROW_HEIGHT = 23;
 const MARKER_WIDTH = 36;
@@ -41,7 +41,7 @@ export function GlucoseChartMarkers(props: GlucoseChartMarkersProps) {
           style={{ left: x - MARKER_WIDTH, width: 2 * MARKER_WIDTH }}
         >
           <View className={`min-w-6 items-center rounded-full px-1 ${TONE_CLASSES[tone].tint}`}>
-            <Text variant="caption" tone={tone} maxFontSizeMultiplier={1} className="font-medium">
+            <Text variant="caption" tone={tone} {...FIXED_TEXT_PROPS} className="font-medium">
               {formatter.formatNumber(amount, tone === 'carbs' ? 0 : 1)}
             </Text>
           </View>

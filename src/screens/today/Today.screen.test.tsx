@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/domain/time';
 
 import { buildEntry, buildReading, buildReadings } from '../../../test/fakes/builders';
 import { DEFAULT_TEST_TIME_MS as NOW_MS } from '../../../test/fakes/FakeClock';
+import { SIMULATED_SENSOR } from '../../../test/fakes/FakeSensorSources';
 import { advanceMinutes, renderApp } from '../../../test/support/renderApp';
 
 function renderToday({ readings = [], entries = [], profile = {} }) {
@@ -43,6 +44,16 @@ describe('Today', () => {
     expect(getLatestGlucose()).toHaveAccessibleName(
       'Glucose 5.5 mmol/L, In range, Finger prick just now',
     );
+  });
+
+  it('shows the newest reading when a full disk keeps it from being stored', async () => {
+    const { services, fakes } = await renderToday({
+      readings: [buildReading(NOW_MS - 5 * MINUTE_MS, 160)],
+    });
+    await act(() => services.sensor.connectSource(SIMULATED_SENSOR));
+    fakes.store.remainingWriteCount = 0;
+    await act(() => fakes.sensorSources.emitReading(63));
+    expect(getLatestGlucose()).toHaveAccessibleName(/^Glucose 3\.5 mmol/);
   });
 
   it('limits the chart to the selected hours', async () => {
