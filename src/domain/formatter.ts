@@ -82,10 +82,10 @@ export class Formatter {
     return FLAG_PREFIXES[glucose.flag] + this.formatGlucose(getEffectiveMmol(glucose));
   }
 
-  /** "+0.3" or "−0.1". */
+  /** "+0.3", "−0.1" or "0.0". */
   formatGlucoseChange(changeMmol: number): string {
     const text = this.formatGlucose(changeMmol);
-    return text.startsWith('−') ? text : `+${text}`;
+    return changeMmol > 0 && text !== this.formatGlucose(0) ? `+${text}` : text;
   }
 
   formatWeight(weightKg: number): string {

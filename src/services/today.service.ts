@@ -8,7 +8,9 @@ import { getDayRange, getLocalDayIndex, getRecentRange, type TimeZone } from '@/
 import type { ServiceContext } from './serviceContext';
 
 const FINGER_PRICK_LOOKBACK_DAYS = 7;
-const DOSE_LOOKBACK_DAYS = 3;
+const BOLUS_LOOKBACK_DAYS = 3;
+// Some basal insulins are taken once a week.
+const BASAL_LOOKBACK_DAYS = 14;
 
 export type LatestGlucose =
   ({ source: 'sensor' } & CurrentGlucose) | { source: 'fingerPrick'; reading: EntryOf<'glucose'> };
@@ -62,7 +64,7 @@ export class TodayService {
       diary.findLatestEntry(
         (entry): entry is EntryOf<'insulin'> =>
           entry.type === 'insulin' && (entry.kind === 'basal') === isBasal,
-        DOSE_LOOKBACK_DAYS,
+        isBasal ? BASAL_LOOKBACK_DAYS : BOLUS_LOOKBACK_DAYS,
       );
     return {
       entries: diary.listDayEntries(getLocalDayIndex(time.getNow())),
