@@ -3,7 +3,7 @@ import type { GlucoseUnit } from '@/domain/units';
 
 import type { RowReader } from './rowReader';
 
-/** Reads the rows of one file. It may keep state between rows, so each pass needs a new one. */
+/** Reads the rows of one file. `readRow` may keep state, so it gets the rows once and in order. */
 export interface CsvImporter {
   format: ImportFormat;
   unit: GlucoseUnit;

@@ -13,7 +13,7 @@ import type { ParseOptions, ParseResult } from './parseOptions';
 export const MAX_IMPORT_BYTES = 100 * MEGABYTE;
 
 const UNKNOWN_LAYOUT_MESSAGE =
-  'The columns of this file do not match an export from Dexcom Clarity, LibreView, mySugr, Nightscout (entries JSON) or Evenday. If columns were moved, removed or renamed, export the file again and choose it without editing it.';
+  'The columns of this file do not match an export from Dexcom Clarity, LibreView, mySugr, Nightscout (entries JSON) or Evenday. If columns were moved, added, removed or renamed, export the file again and choose it without editing it.';
 
 /** A file that is mostly unreadable has been altered, so its remaining rows are not trusted. */
 function validateReadableShare(file: ParsedFile): void {

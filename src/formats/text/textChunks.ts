@@ -26,7 +26,7 @@ const REFUSED_SIGNATURES = [
   },
   {
     // A byte order mark, ASCII characters in two bytes each, or a comma in two bytes.
-    pattern: /^(fffe|feff|([^0].00|00[^0].){4}|(....)*2c00)/,
+    pattern: /^(fffe|feff|(..00){4}|(00..){4}|(....)*2c00)/,
     message:
       'This file is UTF-16 text, which Evenday cannot read. Export it again, or open it in a spreadsheet and save it as “CSV UTF-8”.',
   },
