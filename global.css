@@ -100,3 +100,8 @@
   --text-6xl: 4.25rem;
   --text-6xl--line-height: 1.1;
 }
+
+/* heroui's full-screen toast container has this class, which neither it nor Uniwind defines. */
+@utility pointer-events-box-none {
+  pointer-events: box-none;
+}

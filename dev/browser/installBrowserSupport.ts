@@ -9,6 +9,12 @@ const BROWSER_STYLES = `
   * { scrollbar-width: none; }
   /* Fields draw their own focus border. */
   input, textarea { outline: none !important; min-width: 0; }
+  /* heroui animates the thumb's \`start\` style, which a browser ignores. */
+  [role=switch] .switch__thumb { left: 2px !important; transition: left 150ms; }
+  [role=switch][aria-checked=true] .switch__thumb { left: calc(100% - 26px) !important; }
+  /* A browser has no \`box-none\`, and does not flatten the toast's full-screen containers. */
+  .pointer-events-box-none, #toast-layer > * { pointer-events: none !important; }
+  #toast-layer > * > * { pointer-events: auto; }
 `;
 
 function installStyles(): void {
@@ -45,6 +51,20 @@ function preventClippedContainerScrolling(): void {
   );
 }
 
+/** heroui's Switch always sets `aria-valuetext`, which phones accept and ARIA forbids on a switch. */
+function removeSwitchValueText(): void {
+  const observer = new MutationObserver(() => {
+    for (const element of document.querySelectorAll('[role=switch][aria-valuetext]')) {
+      element.removeAttribute('aria-valuetext');
+    }
+  });
+  observer.observe(document.body, {
+    subtree: true,
+    childList: true,
+    attributeFilter: ['aria-valuetext'],
+  });
+}
+
 /**
  * Corrects the differences between a browser and a phone, and applies the `fontScale` query
  * parameter. Has no effect on a phone.
@@ -55,6 +75,7 @@ export function installBrowserSupport(): void {
   defineCurrentlyFocusedInput();
   silenceBackHandler();
   preventClippedContainerScrolling();
+  removeSwitchValueText();
   const fontScale = Number(new URLSearchParams(window.location.search).get('fontScale'));
   if (fontScale > 0) emulateFontScale(fontScale);
 }

@@ -1,15 +1,16 @@
-import { PressableFeedback } from 'heroui-native/pressable-feedback';
+import { Button as HeroButton } from 'heroui-native/button';
 import { cn } from 'heroui-native/utils';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
+import { PillBackground } from './PillBackground';
 import { Text } from './Text';
 import { useControlBackground, useThemeColors, type ColorName, type Tone } from './theme';
 
 const BUTTON_VARIANTS = {
-  primary: { tone: 'onAccent', className: 'bg-accent' },
-  secondary: { tone: 'foreground', className: '' },
-  danger: { tone: 'danger', className: '' },
-  ghost: { tone: 'link', className: 'bg-transparent' },
+  primary: { tone: 'onAccent', heroVariant: 'primary' },
+  secondary: { tone: 'foreground', heroVariant: 'secondary' },
+  danger: { tone: 'danger', heroVariant: 'secondary' },
+  ghost: { tone: 'link', heroVariant: 'ghost' },
 } as const;
 
 export interface ButtonProps {
@@ -36,29 +37,28 @@ export function Button({
 }: ButtonProps) {
   const colors = useThemeColors();
   const background = useControlBackground();
-  const { tone, className: variantClassName } = BUTTON_VARIANTS[variant];
+  const { tone, heroVariant } = BUTTON_VARIANTS[variant];
   return (
-    <PressableFeedback
-      role="button"
+    <HeroButton
+      variant={heroVariant}
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       isDisabled={isDisabled || isLoading}
       onPress={() => onPress()}
       className={cn(
-        'min-h-13 flex-row items-center justify-center gap-2 rounded-[26px] px-5 py-2.5',
-        background,
-        variantClassName,
-        isDisabled && 'opacity-50',
+        // heroui's fixed height would clip a label that wraps.
+        'h-auto min-h-13 rounded-[26px] px-5 py-2.5',
+        heroVariant === 'secondary' && background,
+        isLoading && 'disabled:opacity-100',
         className,
       )}
     >
-      <PressableFeedback.Highlight />
       {isLoading && <ActivityIndicator aria-hidden color={colors[tone]} />}
       {icon && !isLoading && <Icon icon={icon} tone={tone} />}
       <Text tone={tone} className="shrink text-center font-semibold">
         {label}
       </Text>
-    </PressableFeedback>
+    </HeroButton>
   );
 }
 
@@ -68,7 +68,7 @@ interface PillButtonProps extends Omit<ButtonProps, 'variant' | 'isLoading'> {
   dotTone?: ColorName;
 }
 
-/** A compact button. The pill is 36 points high inside a touch target of 44. */
+/** A compact button. */
 export function PillButton({
   label,
   onPress,
@@ -82,32 +82,24 @@ export function PillButton({
   const colors = useThemeColors();
   const background = useControlBackground();
   return (
-    <Pressable
-      role="button"
+    <HeroButton
+      variant="ghost"
+      size="sm"
+      feedbackVariant="scale"
       aria-label={accessibilityLabel}
-      disabled={isDisabled}
+      isDisabled={isDisabled}
       onPress={() => onPress()}
-      className={cn(
-        'min-h-11 max-w-full justify-center active:opacity-60',
-        isDisabled && 'opacity-50',
-        className,
-      )}
+      background={<PillBackground className={background} />}
+      className={cn('h-auto min-h-11 max-w-full rounded-none py-2.5 active:opacity-60', className)}
     >
-      <View
-        className={cn(
-          'min-h-9 flex-row items-center justify-center gap-1.5 rounded-3xl px-3.5 py-1.5',
-          background,
-        )}
-      >
-        {dotTone && (
-          <View className="size-2 rounded-full" style={{ backgroundColor: colors[dotTone] }} />
-        )}
-        {icon && <Icon icon={icon} tone={tone} size={16} />}
-        <Text variant="label" tone={tone} className="shrink">
-          {label}
-        </Text>
-      </View>
-    </Pressable>
+      {dotTone && (
+        <View className="size-2 rounded-full" style={{ backgroundColor: colors[dotTone] }} />
+      )}
+      {icon && <Icon icon={icon} tone={tone} size={16} />}
+      <Text variant="label" tone={tone} className="shrink">
+        {label}
+      </Text>
+    </HeroButton>
   );
 }
 
@@ -128,18 +120,15 @@ export function IconButton({
 }: IconButtonProps) {
   const background = useControlBackground();
   return (
-    <Pressable
-      role="button"
+    <HeroButton
+      variant="secondary"
+      isIconOnly
       aria-label={accessibilityLabel}
-      disabled={isDisabled}
+      isDisabled={isDisabled}
       onPress={() => onPress()}
-      className={cn(
-        'size-11 items-center justify-center rounded-full active:opacity-60',
-        background,
-        isDisabled && 'opacity-40',
-      )}
+      className={cn('size-11', background)}
     >
       <Icon icon={icon} tone={tone} />
-    </Pressable>
+    </HeroButton>
   );
 }

@@ -1,5 +1,5 @@
+import { Card as HeroCard } from 'heroui-native/card';
 import { PressableFeedback } from 'heroui-native/pressable-feedback';
-import { Surface } from 'heroui-native/surface';
 import { cn } from 'heroui-native/utils';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -18,9 +18,9 @@ export function Card({ onPress, className, children, ...props }: CardProps) {
   const content = <SurfaceContext value>{children}</SurfaceContext>;
   if (!onPress) {
     return (
-      <Surface className={cardClassName} {...props}>
+      <HeroCard className={cardClassName} {...props}>
         {content}
-      </Surface>
+      </HeroCard>
     );
   }
   return (

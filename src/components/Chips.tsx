@@ -1,10 +1,11 @@
+import { Chip as HeroChip } from 'heroui-native/chip';
 import { cn } from 'heroui-native/utils';
 import { useRef, type ReactNode } from 'react';
-import { Pressable, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 // This ScrollView takes part in gesture handling, so it also scrolls inside a sheet on Android.
 import { ScrollView } from 'react-native-gesture-handler';
+import { PillBackground } from './PillBackground';
 import type { SelectionProps } from './SegmentedControl';
-import { Text } from './Text';
 import { useControlBackground } from './theme';
 
 const SCREEN_PADDING = 16;
@@ -36,25 +37,21 @@ export function Chip({
 }: ChipProps) {
   const background = useControlBackground();
   return (
-    <Pressable
+    <HeroChip
+      variant="tertiary"
+      color="default"
       role={role}
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
       onLayout={onLayout}
-      className="min-h-11 min-w-11 justify-center active:opacity-60"
+      background={<PillBackground className={isSelected ? 'bg-foreground' : background} />}
+      className="min-h-11 max-w-full min-w-11 self-auto rounded-none px-3.5 py-2.5 active:opacity-60"
     >
-      <View
-        className={cn(
-          'min-h-9 items-center justify-center rounded-3xl px-3.5 py-1.5',
-          isSelected ? 'bg-foreground' : background,
-        )}
-      >
-        <Text variant="label" className={isSelected ? 'text-background' : undefined}>
-          {label}
-        </Text>
-      </View>
-    </Pressable>
+      <HeroChip.Label className={cn('shrink', isSelected ? 'text-background' : 'text-foreground')}>
+        {label}
+      </HeroChip.Label>
+    </HeroChip>
   );
 }
 

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import type { DateTimePickerProps } from '@/platform/dateTimePicker/dateTimePicker';
 import { useServices } from '@/stores/ServicesContext';
+import { useServiceState } from '@/stores/useServiceState';
 import { PillButton } from './Button';
 import { FieldMessage, getFieldBorderClass } from './FieldMessage';
 import { Icon } from './Icon';
@@ -27,11 +28,16 @@ export function DateTimeField({
   error,
   ...pickerProps
 }: DateTimeFieldProps) {
-  const { DateTimePicker } = useServices().adapters;
+  const { adapters, appLock } = useServices();
+  const { DateTimePicker } = adapters;
+  const { isLocked } = useServiceState(appLock.state);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const background = useControlBackground();
   const icon = pickerProps.mode === 'date' ? Calendar : Clock;
   const accessibilityLabel = `${pickerProps.label}: ${displayText}`;
+
+  // The picker is a system window, which the app lock cannot cover.
+  if (isLocked && isPickerOpen) setIsPickerOpen(false);
 
   function openPicker() {
     Keyboard.dismiss();

@@ -1,3 +1,4 @@
+import { FieldError } from 'heroui-native/field-error';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -11,9 +12,14 @@ export function FieldMessage({ error, hint }: FieldMessageProps) {
   useAnnouncement(error);
   if (error) {
     return (
-      <Text variant="label" tone="danger" role="alert" className="px-3">
+      <FieldError
+        isInvalid
+        animation={false}
+        textProps={{ role: 'alert' }}
+        classNames={{ container: 'px-3', text: 'font-medium' }}
+      >
         {error}
-      </Text>
+      </FieldError>
     );
   }
   return hint ? (

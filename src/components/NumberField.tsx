@@ -1,3 +1,4 @@
+import { TextField as HeroTextField } from 'heroui-native/text-field';
 import { cn } from 'heroui-native/utils';
 import { useImperativeHandle, useRef } from 'react';
 import { Pressable, View, type TextInput } from 'react-native';
@@ -36,7 +37,7 @@ export function NumberField({
   const background = useControlBackground();
   const isStacked = useIsLargeText();
   return (
-    <View className="gap-1.5">
+    <HeroTextField isInvalid={Boolean(error)}>
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -61,6 +62,8 @@ export function NumberField({
             aria-label={label}
             accessibilityHint={unit}
             keyboardType="decimal-pad"
+            // The decimal pad of iOS has no return key; this adds a Done button above it.
+            returnKeyType="done"
             placeholder="–"
             selectTextOnFocus
             maxLength={7}
@@ -78,6 +81,6 @@ export function NumberField({
         </View>
       </Pressable>
       <FieldMessage error={error} hint={hint} />
-    </View>
+    </HeroTextField>
   );
 }

@@ -59,6 +59,7 @@ export function ScreenLayout({ header, children, footer, isScrollable = true }: 
         <KeyboardAwareScrollView
           bottomOffset={FOCUSED_FIELD_MARGIN + (footer ? footerHeight - insets.bottom : 0)}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
           style={{ flex: 1 }}
           contentContainerStyle={[
             CONTENT_STYLE,

@@ -1,7 +1,9 @@
+import { ListGroup } from 'heroui-native/list-group';
+import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card } from './Card';
 import { Text } from './Text';
+import { SurfaceContext, useControlBackground } from './theme';
 
 interface SettingsGroupProps {
   title?: string;
@@ -11,6 +13,7 @@ interface SettingsGroupProps {
 }
 
 export function SettingsGroup({ title, footer, children }: SettingsGroupProps) {
+  const background = useControlBackground();
   return (
     <View className="gap-2">
       {title ? (
@@ -18,10 +21,12 @@ export function SettingsGroup({ title, footer, children }: SettingsGroupProps) {
           {title}
         </Text>
       ) : null}
-      <Card className="p-0">
+      <ListGroup className={cn('p-0', background)}>
         {/* Every row draws a top separator. The offset clips that of the first rendered row. */}
-        <View className="-mt-px">{children}</View>
-      </Card>
+        <View className="-mt-px">
+          <SurfaceContext value>{children}</SurfaceContext>
+        </View>
+      </ListGroup>
       {footer ? (
         <Text variant="caption" className="px-3 pb-1">
           {footer}

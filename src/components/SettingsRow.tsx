@@ -1,11 +1,11 @@
+import { ListGroup } from 'heroui-native/list-group';
 import { cn } from 'heroui-native/utils';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, IconTile, type IconComponent } from './Icon';
-import { Text } from './Text';
-import { useIsLargeText, type Tone } from './theme';
+import { TONE_CLASSES, useIsLargeText, type Tone } from './theme';
 import { Toggle, type ToggleProps } from './Toggle';
 
 interface RowContentProps {
@@ -23,7 +23,7 @@ interface PressableRowProps extends RowContentProps {
   isDisabled?: boolean;
 }
 
-const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 px-4 py-3';
+const ROW_CLASSES = 'min-h-14 py-3';
 const PRESSABLE_ROW_CLASSES = `${ROW_CLASSES} active:bg-foreground/5`;
 
 function describeRow({ title, description }: RowContentProps): string {
@@ -40,23 +40,27 @@ function RowFrame({ children }: { children: ReactNode }) {
 }
 
 function RowContent(props: RowContentProps) {
-  const { title, description, iconTone, titleTone, descriptionTone } = props;
+  const {
+    title,
+    description,
+    iconTone,
+    titleTone = 'foreground',
+    descriptionTone = 'muted',
+  } = props;
   // At large text sizes the words need the icon's width.
   const icon = useIsLargeText() ? undefined : props.icon;
   return (
     <>
       {icon && iconTone && <IconTile icon={icon} tone={iconTone} />}
       {icon && !iconTone && <Icon icon={icon} tone={titleTone} size={22} strokeWidth={1.8} />}
-      <View className="flex-1">
-        <Text variant="bodyStrong" tone={titleTone}>
-          {title}
-        </Text>
+      <ListGroup.ItemContent>
+        <ListGroup.ItemTitle className={TONE_CLASSES[titleTone].text}>{title}</ListGroup.ItemTitle>
         {description ? (
-          <Text variant="caption" tone={descriptionTone}>
+          <ListGroup.ItemDescription className={cn('text-xs', TONE_CLASSES[descriptionTone].text)}>
             {description}
-          </Text>
+          </ListGroup.ItemDescription>
         ) : null}
-      </View>
+      </ListGroup.ItemContent>
     </>
   );
 }
@@ -68,10 +72,11 @@ export function SettingsRow({
 }: RowContentProps & { accessory?: ReactNode }) {
   return (
     <RowFrame>
-      <View className={ROW_CLASSES}>
+      {/* An accessible item would hide the accessory from screen readers on iOS. */}
+      <ListGroup.Item accessible={false} focusable={false} tabIndex={-1} className={ROW_CLASSES}>
         <RowContent {...content} />
         {accessory}
-      </View>
+      </ListGroup.Item>
     </RowFrame>
   );
 }
@@ -91,7 +96,7 @@ export function SettingsLinkRow({
 }: SettingsLinkRowProps) {
   return (
     <RowFrame>
-      <Pressable
+      <ListGroup.Item
         role="button"
         aria-label={accessibilityLabel ?? describeRow(content)}
         disabled={isDisabled}
@@ -100,7 +105,7 @@ export function SettingsLinkRow({
       >
         <RowContent {...content} />
         {accessory}
-      </Pressable>
+      </ListGroup.Item>
     </RowFrame>
   );
 }
@@ -133,7 +138,7 @@ export function SettingsSwitchRow({
   return (
     <RowFrame>
       <View className="flex-row items-center pr-4">
-        <Pressable
+        <ListGroup.Item
           role="button"
           aria-label={describeRow(content)}
           onPress={() => onPress()}
@@ -141,7 +146,7 @@ export function SettingsSwitchRow({
         >
           <RowContent {...content} />
           {!isLargeText && <Icon icon={ChevronRight} tone="muted" />}
-        </Pressable>
+        </ListGroup.Item>
         <View className="mr-3 h-7 w-px bg-separator" />
         {toggle}
       </View>
@@ -157,7 +162,7 @@ export function SettingsChoiceRow({
 }: PressableRowProps & { isSelected: boolean }) {
   return (
     <RowFrame>
-      <Pressable
+      <ListGroup.Item
         role="radio"
         aria-checked={isSelected}
         aria-label={describeRow(content)}
@@ -174,7 +179,7 @@ export function SettingsChoiceRow({
         >
           {isSelected && <Icon icon={Check} tone="onAccent" size={15} strokeWidth={3} />}
         </View>
-      </Pressable>
+      </ListGroup.Item>
     </RowFrame>
   );
 }

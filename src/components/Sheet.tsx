@@ -23,6 +23,7 @@ import { registerOpenSheet } from './overlays';
 import { Text } from './Text';
 import { SurfaceContext } from './theme';
 import { useBackButton } from './useBackButton';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 export const SHEET_PORTAL_HOST = 'sheets';
 const TRANSITION_MS = 200;
@@ -65,6 +66,7 @@ function OpenSheet({ title, accessory, footer, onClose, confirmClose, children }
   const sheetRef = useRef<BottomSheet>(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const insets = useSafeAreaInsets();
+  const { scrollViewProps, contentProps } = useScrollToFocusedInput(footerHeight);
 
   async function requestClose() {
     if (confirmClose && !(await confirmClose())) {
@@ -122,14 +124,17 @@ function OpenSheet({ title, accessory, footer, onClose, confirmClose, children }
             accessibilityLabel={null}
             enablePanDownToClose
             keyboardBlurBehavior="restore"
+            // An edge-to-edge window is not resized for the keyboard, so the sheet has to move.
+            android_keyboardInputMode="adjustPan"
             topInset={insets.top + 24}
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
             footerComponent={footer ? SheetFooter : undefined}
             onClose={requestClose}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled" {...scrollViewProps}>
               <View
+                {...contentProps}
                 className="gap-3 px-4"
                 style={{ paddingBottom: footer ? footerHeight + 8 : insets.bottom + 16 }}
               >

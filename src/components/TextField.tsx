@@ -1,3 +1,4 @@
+import { TextField as HeroTextField } from 'heroui-native/text-field';
 import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -28,7 +29,7 @@ export function TextField({
   const { isFocused, focusHandlers } = useFieldFocus(inputProps);
   const background = useControlBackground();
   return (
-    <View className="gap-1.5">
+    <HeroTextField isInvalid={Boolean(error)}>
       {!isLabelHidden && (
         <Text variant="caption" className="px-3">
           {label}
@@ -57,6 +58,6 @@ export function TextField({
         {accessory}
       </View>
       <FieldMessage error={error} hint={hint} />
-    </View>
+    </HeroTextField>
   );
 }

@@ -1,9 +1,6 @@
+import { Switch } from 'heroui-native/switch';
 import { cn } from 'heroui-native/utils';
-import { Pressable, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-
-const THUMB_TRAVEL = 20;
-const TRANSITION_MS = 150;
+import { View } from 'react-native';
 
 export interface ToggleProps {
   value: boolean;
@@ -12,25 +9,20 @@ export interface ToggleProps {
   isDisabled?: boolean;
 }
 
-/** heroui's Switch is not used, because it always sets `aria-valuetext`, which is invalid here. */
+/** The root is a transparent touch target of 44 points, and its background is the track. */
 export function Toggle({ value, onValueChange, accessibilityLabel, isDisabled }: ToggleProps) {
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: TRANSITION_MS }) }],
-  }));
+  const trackColor = value ? 'bg-accent' : 'bg-border';
   return (
-    <Pressable
-      role="switch"
+    <Switch
       aria-label={accessibilityLabel}
-      aria-checked={value}
-      disabled={isDisabled}
-      onPress={() => onValueChange(!value)}
-      className={cn('-my-1.5 h-11 justify-center active:opacity-70', isDisabled && 'opacity-50')}
+      isSelected={value}
+      onSelectedChange={onValueChange}
+      isDisabled={isDisabled}
+      isAnimatedStyleActive={false}
+      background={<View className={cn('h-7 rounded-full', trackColor)} />}
+      className="-my-1.5 h-11 rounded-none active:opacity-70"
     >
-      <View className={cn('w-12 rounded-full p-0.5', value ? 'bg-accent' : 'bg-border')}>
-        <Animated.View style={[{ alignSelf: 'flex-start' }, thumbStyle]}>
-          <View className="size-6 rounded-full bg-white" />
-        </Animated.View>
-      </View>
-    </Pressable>
+      <Switch.Thumb className="size-6" />
+    </Switch>
   );
 }

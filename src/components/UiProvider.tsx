@@ -5,9 +5,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useUniwind } from 'uniwind';
+import { TEXT_VARIANTS } from './Text';
 import { ThemeProvider } from './theme';
 
-const HEROUI_CONFIG = { devInfo: { stylingPrinciples: false } };
+const HEROUI_CONFIG = {
+  textProps: { maxFontSizeMultiplier: TEXT_VARIANTS.body.maxScale },
+  devInfo: { stylingPrinciples: false },
+};
 
 /** The providers that the shared components need. None of them depends on the app's services. */
 export function UiProvider({ children }: { children: ReactNode }) {

@@ -17,6 +17,12 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26, a swipe anywhere goes back by default, which competes with a chart's cursor.
+  fullScreenGestureEnabled: false,
+};
+
 const queryHasProfile = (services: Services) => services.profile.state.getState() !== null;
 
 /**
@@ -53,7 +59,7 @@ export function RootNavigator() {
       onReady={() => setIsReady(true)}
     >
       <OverlayHost>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Tabs" component={FirstRoute} />
           {Object.entries(featureRoutes).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />

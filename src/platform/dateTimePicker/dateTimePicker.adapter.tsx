@@ -61,7 +61,16 @@ function AndroidDateTimePicker(props: DateTimePickerProps) {
   const openFirstDialog = useEffectEvent(() =>
     openDialog(props.mode === 'time' ? 'time' : 'date', new Date(props.valueMs)),
   );
-  useEffect(() => openFirstDialog(), []);
+  useEffect(() => {
+    openFirstDialog();
+    return () => {
+      // Either call rejects if the activity is gone, and then its dialog is gone too.
+      void Promise.allSettled([
+        DateTimePickerAndroid.dismiss('date'),
+        DateTimePickerAndroid.dismiss('time'),
+      ]);
+    };
+  }, []);
   return null;
 }
 
