@@ -19,6 +19,7 @@
       --border: #d4d4d8;
       --segment: #ffffff;
       --default: #efeff0;
+      --pressed: #e0e0e3;
       --overlay: #ffffff;
       --backdrop: #00000099;
       --accent: #0a72db;
@@ -52,6 +53,7 @@
       --border: #46464d;
       --segment: #46464d;
       --default: #27272a;
+      --pressed: #38383d;
       --overlay: #18181b;
       --backdrop: #00000099;
       --accent: #0a72db;
@@ -78,6 +80,8 @@
 }
 
 @theme inline static {
+  /* The highlight of a pressed heroui button. The default differs by only 4 % from the button. */
+  --color-default-hover: var(--pressed);
   --color-insulin: var(--insulin);
   --color-carbs: var(--carbs);
   --color-very-low: var(--very-low);

@@ -1,10 +1,16 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 
 import { Application } from '@/services/application';
 
 import { createFakeAdapters, type FakeAdapters } from '../test/fakes/createFakeAdapters';
 import { startTestServices } from '../test/fakes/startTestServices';
-import { flushUpdates, openTab, pressButton, renderApp } from '../test/support/renderApp';
+import {
+  advanceMinutes,
+  flushUpdates,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../test/support/renderApp';
 import { App } from './App';
 
 let application: Application | undefined;
@@ -99,5 +105,25 @@ describe('render error', () => {
     getState.mockRestore();
     await pressButton('Back to Today');
     expect(screen.getByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
+  });
+});
+
+describe('system windows', () => {
+  it('closes the date picker when the app locks', async () => {
+    const fakes = createFakeAdapters();
+    fakes.deviceLock.isEnabled = true;
+    await renderApp({ fakes });
+    await pressButton('Add entry');
+    await pressButton(/: Now, /);
+    expect(screen.getByLabelText('Picked date and time')).toBeOnTheScreen();
+
+    await act(async () => fakes.appState.setState('background'));
+    await advanceMinutes(fakes, 1);
+    fakes.deviceLock.promptResult = 'cancelled';
+    await act(async () => fakes.appState.setState('active'));
+
+    expect(
+      screen.queryByLabelText('Picked date and time', { includeHiddenElements: true }),
+    ).toBeNull();
   });
 });

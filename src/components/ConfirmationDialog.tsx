@@ -4,6 +4,7 @@ import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { Button } from './Button';
 import { resolveConfirmation, useOverlayStore } from './overlays';
 import { SurfaceContext } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 const MAX_TEXT_HEIGHT_FRACTION = 0.5;
 const CONTENT_ANIMATION = { entering: FadeIn.duration(150), exiting: FadeOut.duration(100) };
@@ -12,6 +13,7 @@ const CONTENT_ANIMATION = { entering: FadeIn.duration(150), exiting: FadeOut.dur
 export function ConfirmationDialog() {
   const confirmation = useOverlayStore((state) => state.confirmation);
   const { height } = useWindowDimensions();
+  useAnnouncement(confirmation?.title);
   if (!confirmation) return null;
   const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive } = confirmation;
   const { alternativeAction } = confirmation;
@@ -22,6 +24,7 @@ export function ConfirmationDialog() {
         <Dialog.Overlay accessible={false} tabIndex={-1} />
         <Dialog.Content
           isSwipeable={false}
+          onAccessibilityEscape={() => resolveConfirmation(false)}
           animation={CONTENT_ANIMATION}
           className="gap-5 border border-separator"
         >

@@ -22,6 +22,7 @@ import { SheetContext } from './FieldInput';
 import { registerOpenSheet } from './overlays';
 import { Text } from './Text';
 import { SurfaceContext } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 import { useBackButton } from './useBackButton';
 import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
@@ -79,6 +80,7 @@ function OpenSheet({ title, accessory, footer, onClose, confirmClose, children }
 
   useEffect(registerOpenSheet, []);
   useBackButton(requestClose);
+  useAnnouncement(title);
 
   const footerContent = (
     <View

@@ -50,11 +50,12 @@ function ToastContent({ options, ...props }: ToastComponentProps & { options: To
       {action && (
         <HeroToast.Action
           variant="ghost"
+          feedbackVariant="scale"
           onPress={() => {
             hideToast();
             action.onPress();
           }}
-          className="-mr-3 h-auto min-h-11 min-w-11 px-3"
+          className="-mr-3 h-auto min-h-11 min-w-11 px-3 active:opacity-60"
         >
           <Text variant="label" className="font-bold text-background underline">
             {action.label}

@@ -20,14 +20,15 @@ async function measureGapAboveSave(page: Page, fieldName: string) {
   return field && save && save.y - (field.y + field.height);
 }
 
-test('a sheet that becomes shorter keeps its focused field above Save', async ({ page }) => {
+test('a sheet scrolls its focused field above Save', async ({ page }) => {
+  await page.setViewportSize(VIEWPORT_ABOVE_KEYBOARD);
   await openApp(page, { scenario: 'type1' });
   await openEntryForm(page);
-  await getField(page, 'Finger prick').click();
-
-  await page.setViewportSize(VIEWPORT_ABOVE_KEYBOARD);
-
   await expect(getButton(page, 'Save')).toBeInViewport({ ratio: 1 });
+
+  // Without preventScroll, the browser would scroll to the field itself.
+  await getField(page, 'Finger prick').evaluate((input) => input.focus({ preventScroll: true }));
+
   await expect.poll(() => measureGapAboveSave(page, 'Finger prick')).toBeGreaterThan(0);
 });
 
