@@ -56,6 +56,7 @@ describe('profile and display', () => {
     const { services } = await openSetting('Units');
     fireEvent.press(screen.getByRole('tab', { name: 'lb' }));
     fireEvent.press(screen.getByRole('tab', { name: 'mmol/mol' }));
+    await flushUpdates();
     expect(services.profile.getSettings()).toMatchObject({ weightUnit: 'lb', a1cUnit: 'mmolMol' });
   });
 
