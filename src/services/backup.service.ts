@@ -27,7 +27,7 @@ import type { ServiceContext } from './serviceContext';
 const BACKUP_DUE_DAY_COUNT = 30;
 
 /** How the backup's profile relates to the stored one. */
-export type SettingsComparison = 'same' | 'noneStored' | 'backupIsNewer' | 'storedIsNewer';
+type SettingsComparison = 'same' | 'noneStored' | 'backupIsNewer' | 'storedIsNewer';
 
 /** What restoring a validated backup will change. */
 export interface RestorePreview {
