@@ -20,7 +20,7 @@ export interface RenderAppOptions {
   seed?(services: Services, fakes: FakeAdapters): unknown;
 }
 
-/** React Navigation updates its state 32 ms after a tab change. */
+/** React Navigation updates its state 32 ms after the first mount and each tab change. */
 const TAB_TRANSITION_MS = 50;
 
 const stopCallbacks: (() => void)[] = [];
@@ -42,7 +42,7 @@ export async function renderApp({ profile = {}, fakes, seed }: RenderAppOptions 
   await seed?.(started.services, started.fakes);
 
   render(<App application={started.application} />);
-  await flushUpdates();
+  await flushUpdates(TAB_TRANSITION_MS);
   return started;
 }
 

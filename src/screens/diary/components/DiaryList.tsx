@@ -39,7 +39,7 @@ function listItems(day: DiaryDay): ListItem[] {
 
 function LoadingRows() {
   return (
-    <View role="progressbar" aria-label="Loading entries" className="gap-3 pt-4">
+    <View accessible role="progressbar" aria-label="Loading entries" className="gap-3 pt-4">
       <Skeleton className="h-6 w-28 rounded-lg" />
       <Skeleton className="h-32 rounded-3xl" />
     </View>

@@ -7,6 +7,7 @@ import { createZonedTime, DAY_MS, getLocalDayIndex, resolveLocalTime } from '@/d
 import { useServices } from '@/stores/ServicesContext';
 import { useFormatter } from '@/stores/useFormatter';
 import { useTodayIndex } from '@/stores/useNow';
+import { useServiceState } from '@/stores/useServiceState';
 
 const LABEL = 'Jump to a date';
 
@@ -20,6 +21,10 @@ export function JumpToDateButton({ dayIndex, onChange }: JumpToDateProps) {
   const { DateTimePicker, clock } = useServices().adapters;
   const todayIndex = useTodayIndex();
   const [openedAtMs, setOpenedAtMs] = useState<number | null>(null);
+
+  // The picker is a system window, which would stay above the app lock.
+  const { isLocked } = useServiceState(useServices().appLock.state);
+  if (isLocked && openedAtMs !== null) setOpenedAtMs(null);
 
   function openPicker() {
     Keyboard.dismiss();
