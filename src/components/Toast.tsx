@@ -50,7 +50,7 @@ function ToastContent({ options, ...props }: ToastComponentProps & { options: To
       {action && (
         <HeroToast.Action
           variant="ghost"
-          feedbackVariant="scale"
+          animation={{ highlight: false }}
           onPress={() => {
             hideToast();
             action.onPress();
