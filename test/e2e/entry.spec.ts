@@ -3,6 +3,9 @@ import { expect, test } from '@playwright/test';
 import { getButton, getField, openEntryForm, saveEntry } from '../support/entrySheetPage';
 import { openApp, openTab, reloadApp } from '../support/openApp';
 
+/** From the bottom of the viewport to the centre of a toast. */
+const TOAST_CENTER_OFFSET = 114;
+
 test('a meal with a bolus is added, edited and deleted', async ({ page }) => {
   await openApp(page, { scenario: 'empty' });
 
@@ -82,8 +85,25 @@ test('a double tap on a medication logs one dose, which Undo removes', async ({ 
   await getButton(page, 'Cancel').click();
   await expect(card.getByText('Taken at 05:00', { exact: true })).toBeVisible();
 
-  await getButton(page, 'Undo').click();
+  await getButton(card, 'Undo Metformin, 500 mg').click();
   await expect(card.getByText(/^Taken/)).toBeHidden();
+});
+
+test('two medications are logged one after the other at the bottom of the screen', async ({
+  page,
+}) => {
+  await openApp(page, { scenario: 'type2', now: '2026-10-14T05:00:00+01:00' });
+  const card = page.getByTestId('medications');
+  const box = (await getButton(card, /^Log Ramipril/).boundingBox())!;
+  const position = { x: box.x + box.width - 20, y: box.y + box.height / 2 };
+  // At this height, a toast would lie over the second button.
+  await page.setViewportSize({ width: 390, height: Math.round(position.y) + TOAST_CENTER_OFFSET });
+
+  await getButton(card, /^Log Metformin/).click();
+  await getButton(page, /^Undo/).hover();
+  await page.mouse.click(position.x, position.y);
+
+  await expect(card.getByText('Taken at 05:00', { exact: true })).toHaveCount(2);
 });
 
 test('a double tap on the low treatment logs it once', async ({ page }) => {
