@@ -72,19 +72,19 @@ describe('createThresholdsSchema', () => {
 
   it.each(['', '-4', '1e1', '4..2', '2.9', '8.1'])('rejects a low alert of "%s"', (text) => {
     expect(listErrors('mmol', { alertLowMmol: text })).toEqual([
-      'alertLowMmol: Enter a value between 3.0 and 8.0',
+      'alertLowMmol: Enter a value between 3.0 and 8.0 mmol/L',
     ]);
   });
 
   it('rejects a mmol/L value typed into a mg/dL field', () => {
     expect(listErrors('mgdl', { alertLowMmol: '3.9' })).toEqual([
-      'alertLowMmol: Enter a value between 54 and 144',
+      'alertLowMmol: Enter a whole number between 54 and 144 mg/dL',
     ]);
   });
 
   it.each([
     ['mmol', '4.25', 'Use at most one decimal'],
-    ['mgdl', '75.5', 'Enter a whole number'],
+    ['mgdl', '75.5', 'Enter a whole number between 54 and 144 mg/dL'],
   ] as const)('rejects more digits than %s displays', (unit, text, expectedMessage) => {
     expect(listErrors(unit, { alertLowMmol: text })).toEqual([`alertLowMmol: ${expectedMessage}`]);
   });

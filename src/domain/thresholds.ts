@@ -1,16 +1,16 @@
 import { z } from 'zod';
 
-import { parseDecimal } from './decimal';
 import type { Formatter } from './formatter';
 import { VERY_HIGH_ABOVE_MGDL, VERY_LOW_BELOW_MGDL } from './glucose';
+import { createAmountSchema, createGlucoseRule } from './logging/amountRules';
 import type { ProfileSettings } from './profile';
-import { convertMgdlToMmol, convertToMmol, roundToMgdl } from './units';
+import { roundToMgdl } from './units';
 
 const THRESHOLD_LIMITS_MGDL = {
-  targetLowMmol: { minimum: VERY_LOW_BELOW_MGDL, maximum: 144 },
-  targetHighMmol: { minimum: 90, maximum: VERY_HIGH_ABOVE_MGDL },
-  alertLowMmol: { minimum: VERY_LOW_BELOW_MGDL, maximum: 144 },
-  alertHighMmol: { minimum: 108, maximum: 400 },
+  targetLowMmol: { min: VERY_LOW_BELOW_MGDL, max: 144 },
+  targetHighMmol: { min: 90, max: VERY_HIGH_ABOVE_MGDL },
+  alertLowMmol: { min: VERY_LOW_BELOW_MGDL, max: 144 },
+  alertHighMmol: { min: 108, max: 400 },
 };
 
 type ThresholdName = keyof typeof THRESHOLD_LIMITS_MGDL;
@@ -35,36 +35,10 @@ export function formatThresholds(thresholds: Thresholds, formatter: Formatter): 
   };
 }
 
-function createThresholdSchema(name: ThresholdName, storedMmol: number, formatter: Formatter) {
-  const { unit } = formatter.units;
-  const { minimum, maximum } = THRESHOLD_LIMITS_MGDL[name];
-  const formatLimit = (limitMgdl: number) => formatter.formatGlucose(convertMgdlToMmol(limitMgdl));
-  const rangeMessage = `Enter a value between ${formatLimit(minimum)} and ${formatLimit(maximum)}`;
-
-  return z.string().transform((text, context) => {
-    function rejectText(message: string) {
-      context.addIssue({ code: 'custom', message });
-      return z.NEVER;
-    }
-
-    const value = parseDecimal(text);
-    if (value === null) return rejectText(rangeMessage);
-    // The displayed text is rounded: parsing it back would turn 100 mg/dL (5.6) into 101 mg/dL.
-    if (value === parseDecimal(formatter.formatGlucose(storedMmol))) return storedMmol;
-
-    const valueMmol = convertToMmol(value, unit);
-    const valueMgdl = roundToMgdl(valueMmol);
-    if (valueMgdl < minimum || valueMgdl > maximum) return rejectText(rangeMessage);
-    if (value !== parseDecimal(formatter.formatGlucose(valueMmol))) {
-      return rejectText(unit === 'mmol' ? 'Use at most one decimal' : 'Enter a whole number');
-    }
-    return valueMmol;
-  });
-}
-
 /** Parses `ThresholdTexts`. A text that still shows its `stored` value keeps that exact value. */
 export function createThresholdsSchema(stored: Thresholds, formatter: Formatter) {
-  const createField = (name: ThresholdName) => createThresholdSchema(name, stored[name], formatter);
+  const createField = (name: ThresholdName) =>
+    createAmountSchema(createGlucoseRule(formatter, THRESHOLD_LIMITS_MGDL[name]), stored[name]);
   return z
     .object({
       targetLowMmol: createField('targetLowMmol'),

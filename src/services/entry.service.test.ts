@@ -79,6 +79,16 @@ describe('a new entry', () => {
     expect(form.listWarnings()).toMatchObject([{ kind: 'largeDose' }]);
   });
 
+  it('repeats a finger prick with its context and without its old value', async () => {
+    const { services } = await startWithEntries();
+    const fingerPrick = buildEntry('glucose', { context: 'fasting' });
+    expect(services.entry.readValues(services.entry.createDraft(), fingerPrick)).toMatchObject({
+      type: 'glucose',
+      glucose: '',
+      context: 'fasting',
+    });
+  });
+
   it('repeats a meal without its bolus', async () => {
     const meal = buildEntry('meal', { timeMs: NOW_MS - DAY_MS, foodName: 'Soup' });
     const { services } = await startWithEntries(
@@ -163,12 +173,12 @@ describe('an edit', () => {
     expect(readEntry(weight)).toMatchObject({ timeMs: NOW_MS, offsetMinutes: 120 });
   });
 
-  it('moves an entry to another day with the current UTC offset', async () => {
+  it('moves an entry to another day in its own time zone', async () => {
     const weight = buildEntry('weight', { offsetMinutes: 120 });
     const { services, editEntry } = await startWithEntries(weight);
     editEntry(weight, { timeMs: NOW_MS - DAY_MS });
     expect(listStoredEntries(services)).toMatchObject([
-      { timeMs: NOW_MS - DAY_MS, offsetMinutes: 0 },
+      { timeMs: NOW_MS - DAY_MS, offsetMinutes: 120 },
     ]);
   });
 

@@ -15,7 +15,7 @@ import {
   listLinkedBoluses,
   planEntryEdit,
 } from '@/domain/logging/entryEdit';
-import { createEntrySchema, readEntryFields } from '@/domain/logging/entryForms';
+import { createEntrySchema, isMeasurementType, readEntryFields } from '@/domain/logging/entryForms';
 import {
   EMPTY_FORM_VALUES,
   type EntryFormValues,
@@ -111,9 +111,14 @@ export class EntryService {
 
   /**
    * The values for editing `entry`, or for logging it again if `draft` has no stored entry. A meal
-   * that is logged again comes without its bolus, because a pre-filled dose is a recommendation.
+   * that is logged again comes without its bolus, because a pre-filled dose is a recommendation,
+   * and a measurement without its value, which would be stored as a current one.
    */
   readValues(draft: EntryDraft, entry: Entry): EntryFormValues {
+    if (!draft.storedEntry && isMeasurementType(entry.type)) {
+      const context = entry.type === 'glucose' ? entry.context : null;
+      return { ...this.createNewValues({ type: entry.type }), context };
+    }
     return {
       ...this.createNewValues({ type: entry.type }),
       ...readEntryFields(entry, this.createFormContext(draft)),

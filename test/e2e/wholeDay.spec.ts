@@ -176,7 +176,9 @@ test("a day that starts with a child's night low", async ({ page }) => {
   await advanceMinutes(page, 15);
   await expect.poll(listNotificationTitles).toContain('Time to recheck your glucose');
   await emitReading(page, 66);
-  await expectTaps(page, 1, 'a second treatment', () => getButton(card, 'Log another').click());
+  await expectTaps(page, 1, 'a second treatment', () =>
+    getButton(card, 'Log another 10 g').click(),
+  );
 
   await advanceMinutes(page, 15);
   await emitReading(page, 95);

@@ -121,6 +121,16 @@ defineScreenshot('entry-discard', EMPTY, async (page) => {
 
 defineScreenshot('entry-edit', TYPE_1, openLatestMeal);
 
+defineScreenshot('entry-edit-other-time-zone', EMPTY, async (page) => {
+  await page.evaluate(() => {
+    const { diary } = window.evenday.services;
+    const fields = { ...diary.createEntryFields(), offsetMinutes: -420 };
+    diary.addEntries([{ ...fields, type: 'weight', weightKg: 74 }]);
+  });
+  await openTab(page, 'Diary');
+  await getButton(page, /^Weight, /).click();
+});
+
 defineScreenshot('entry-repeat', TYPE_1, async (page) => {
   await openLatestMeal(page);
   await getButton(page, 'Log again').click();

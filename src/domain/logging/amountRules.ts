@@ -5,6 +5,7 @@ import type { Formatter } from '../formatter';
 import {
   convertFromA1cPercent,
   convertFromKg,
+  convertMgdlToMmol,
   convertToA1cPercent,
   convertToKg,
   convertToMmol,
@@ -17,6 +18,8 @@ export interface AmountRule {
   message: string;
   /** Converts a typed number to the stored unit. Returns null if it is outside the limits. */
   convertInput(typedValue: number): number | null;
+  /** Returns a message if a number within the limits has more decimals than are displayed. */
+  checkDecimals?(typedValue: number): string | undefined;
   formatInput(storedValue: number): string;
 }
 
@@ -29,14 +32,15 @@ interface Limits {
   fractionDigits?: number;
 }
 
-const MIN_GLUCOSE_MMOL = 1;
-const MAX_GLUCOSE_MMOL = 33.3;
+// 1.0 and 33.3 mmol/L. 18 mg/dL is 0.999 and 600 is 33.304; both are valid as integers.
+const GLUCOSE_LIMITS_MGDL = { min: 18, max: 600 };
 const WEIGHT_LIMITS_KG = { min: 2, max: 300 };
 const A1C_LIMITS_PERCENT = { min: 3, max: 20 };
 
 function createRangeRule(formatter: Formatter, limits: Limits): AmountRule {
   const { min, max, unit, step, fractionDigits } = limits;
-  const formatLimit = (limit: number) => formatter.formatNumber(limit, 3);
+  // Without digit grouping, so that each limit is accepted as the message writes it.
+  const formatLimit = (limit: number) => formatter.formatInput(limit);
   const rangeText = `between ${formatLimit(min)} and ${formatLimit(max)} ${unit}`.trim();
   const stepText = step && step !== 1 ? `, in steps of ${formatLimit(step)}` : '';
   return {
@@ -47,22 +51,24 @@ function createRangeRule(formatter: Formatter, limits: Limits): AmountRule {
   };
 }
 
-function createGlucoseRule(formatter: Formatter): AmountRule {
+export function createGlucoseRule(
+  formatter: Formatter,
+  limitsMgdl: { min: number; max: number },
+): AmountRule {
   const { unit } = formatter.units;
-  const minText = formatter.formatGlucose(MIN_GLUCOSE_MMOL);
-  const maxText = formatter.formatGlucose(MAX_GLUCOSE_MMOL);
+  const minText = formatter.formatGlucose(convertMgdlToMmol(limitsMgdl.min));
+  const maxText = formatter.formatGlucose(convertMgdlToMmol(limitsMgdl.max));
   const noun = unit === 'mgdl' ? 'whole number' : 'value';
   return {
     message: `Enter a ${noun} between ${minText} and ${maxText} ${formatter.glucoseUnitLabel}`,
     convertInput(value) {
       if (unit === 'mgdl' && !Number.isInteger(value)) return null;
-      // 18 mg/dL is 0.999 mmol/L and 600 is 33.304; both are valid when compared as integers.
       const valueMmol = convertToMmol(value, unit);
       const valueMgdl = roundToMgdl(valueMmol);
-      const isInRange =
-        valueMgdl >= roundToMgdl(MIN_GLUCOSE_MMOL) && valueMgdl <= roundToMgdl(MAX_GLUCOSE_MMOL);
-      return isInRange ? valueMmol : null;
+      return valueMgdl >= limitsMgdl.min && valueMgdl <= limitsMgdl.max ? valueMmol : null;
     },
+    checkDecimals: (value) =>
+      value === Number(value.toFixed(1)) ? undefined : 'Use at most one decimal',
     formatInput: (valueMmol) => formatter.formatGlucose(valueMmol),
   };
 }
@@ -99,7 +105,7 @@ export function createAmountRules(formatter: Formatter) {
   const { weightUnit, a1cUnit } = formatter.units;
   const createRule = (limits: Limits) => createRangeRule(formatter, limits);
   return {
-    glucose: createGlucoseRule(formatter),
+    glucose: createGlucoseRule(formatter, GLUCOSE_LIMITS_MGDL),
     insulin: createRule({ min: 0.5, max: 100, unit: 'units', step: 0.5 }),
     pumpInsulin: createRule({ min: 0.01, max: 100, unit: 'units' }),
     carbs: createRule({ min: 0, max: 500, unit: 'g' }),
@@ -149,16 +155,20 @@ export function createAmountSchema(rule: AmountRule, storedValue?: number | null
     .string()
     .trim()
     .transform((text, context) => {
+      function rejectText(message: string) {
+        context.addIssue(message);
+        return z.NEVER;
+      }
+
       if (storedValue != null && text === rule.formatInput(storedValue)) return storedValue;
       if (GROUPED_THOUSANDS_PATTERN.test(text)) {
-        context.addIssue('Leave out the thousands separator, or use fewer decimals');
-        return z.NEVER;
+        return rejectText('Leave out the thousands separator, or use fewer decimals');
       }
       const typedValue = parseDecimal(text);
       const value = typedValue === null ? null : rule.convertInput(typedValue);
-      if (value !== null) return value;
-      context.addIssue(rule.message);
-      return z.NEVER;
+      if (typedValue === null || value === null) return rejectText(rule.message);
+      const decimalsMessage = rule.checkDecimals?.(typedValue);
+      return decimalsMessage ? rejectText(decimalsMessage) : value;
     });
 }
 

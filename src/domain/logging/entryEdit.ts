@@ -1,5 +1,6 @@
 import { type CommonEntryFields, type Entry, type EntryOf, filterEntries } from '../entries';
-import { createZonedTime, type TimeZone, type ZonedTime } from '../time';
+import type { TimeZone, ZonedTime } from '../time';
+import { resolveEntryTime } from './entryTime';
 import type { EntrySubmission, LinkedEntries } from './formValues';
 
 /** One use of the entry form. Its ids are fixed on opening, so a repeated save adds nothing. */
@@ -32,28 +33,17 @@ export function findLinkedEntries(meal: Entry, entries: readonly Entry[]): Linke
   return { bolus: listLinkedBoluses(meal, entries)[0], fingerPrick };
 }
 
-/** An unchanged time keeps its UTC offset; a new one takes that of `timeZone`. */
-export function resolveEntryTime(
-  timeMs: number,
-  timeZone: TimeZone,
-  storedEntry?: Entry,
-): ZonedTime {
-  return timeMs === storedEntry?.timeMs
-    ? { timeMs, offsetMinutes: storedEntry.offsetMinutes }
-    : createZonedTime(timeMs, timeZone);
-}
-
 function buildLinkedEntries(draft: EntryDraft, submission: EntrySubmission, meal: EntryOf<'meal'>) {
   const { storedEntry, linked, newFields } = draft;
   // An entry at the meal's time moves with the meal. One with a time of its own keeps it.
-  const placeEntry = (fields: CommonEntryFields, isStored: boolean): CommonEntryFields =>
+  const alignEntryTime = (fields: CommonEntryFields, isStored: boolean): CommonEntryFields =>
     isStored && (fields.timeMs !== storedEntry?.timeMs || fields.timeMs === meal.timeMs)
       ? fields
       : { ...fields, timeMs: meal.timeMs, offsetMinutes: meal.offsetMinutes };
   const entries: Entry[] = [];
   if (submission.bolus) {
     entries.push({
-      ...placeEntry(linked.bolus ?? newFields.bolus, linked.bolus !== undefined),
+      ...alignEntryTime(linked.bolus ?? newFields.bolus, linked.bolus !== undefined),
       ...submission.bolus,
       type: 'insulin',
       kind: linked.bolus?.kind ?? 'bolus',
@@ -63,7 +53,10 @@ function buildLinkedEntries(draft: EntryDraft, submission: EntrySubmission, meal
   if (submission.fingerPrick) {
     const newContext = meal.isLowTreatment ? null : 'beforeMeal';
     entries.push({
-      ...placeEntry(linked.fingerPrick ?? newFields.fingerPrick, linked.fingerPrick !== undefined),
+      ...alignEntryTime(
+        linked.fingerPrick ?? newFields.fingerPrick,
+        linked.fingerPrick !== undefined,
+      ),
       type: 'glucose',
       glucose: submission.fingerPrick,
       context: linked.fingerPrick ? linked.fingerPrick.context : newContext,

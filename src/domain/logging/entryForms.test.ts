@@ -100,6 +100,17 @@ it('rejects "1,000" instead of storing a dose of 1', () => {
   ]);
 });
 
+// 3.85 would be displayed as 3.9 and classified as below 3.9.
+it('rejects a glucose value with more decimals than are displayed', () => {
+  expect(listMessages({ type: 'glucose', glucose: '3.85' })).toEqual(['Use at most one decimal']);
+});
+
+it('states a limit without the thousands separator that it rejects', () => {
+  expect(listMessages({ carbsG: '10', kcal: '6000' })).toEqual([
+    'Enter a value between 0 and 5000 kcal',
+  ]);
+});
+
 it('accepts three decimals below 1', () => {
   const { data } = parseForm({ type: 'medication', medicationName: 'Digoxin', dose: '0.125' });
   expect(data?.values).toMatchObject({ dose: 0.125 });

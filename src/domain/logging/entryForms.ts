@@ -87,6 +87,20 @@ const ENTRY_FORMS: { [Type in EntryType]: EntryForm<Type> } = {
   },
 };
 
+const MEASUREMENT_TYPES: readonly EntryType[] = [
+  'glucose',
+  'ketones',
+  'bloodPressure',
+  'heartRate',
+  'weight',
+  'labA1c',
+];
+
+/** Whether the value of a `type` entry is measured, and so is valid only for its own time. */
+export function isMeasurementType(type: EntryType): boolean {
+  return MEASUREMENT_TYPES.includes(type);
+}
+
 function getEntryForm<Type extends EntryType>(type: Type): EntryForm<Type> {
   return ENTRY_FORMS[type];
 }

@@ -43,6 +43,19 @@ export function selectDefaultInsulin(
   );
 }
 
+/**
+ * The kind of a new dose after its insulin changes from `previous` to `next`. A rapid-acting insulin
+ * can be a pump's basal, so it changes the kind only when it replaces a long-acting one.
+ */
+export function selectDoseKind(
+  kind: DoseKind,
+  previous: InsulinChoice,
+  next: InsulinChoice,
+): DoseKind {
+  if (next.insulinKind === 'long') return 'basal';
+  return previous.insulinKind === 'long' && next.insulinKind === 'rapid' ? 'bolus' : kind;
+}
+
 /** A dose that is already finer than a pen's steps came from a pump, and may be edited as one. */
 export function selectInsulinRule(rules: AmountRules, storedUnits?: number): AmountRule {
   const isPumpDose = storedUnits !== undefined && rules.insulin.convertInput(storedUnits) === null;

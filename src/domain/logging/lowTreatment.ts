@@ -18,6 +18,7 @@ const DEFAULT_TREATMENT_NAME = 'Fast-acting carbs';
 export interface CurrentLow {
   source: 'fingerPrick' | 'sensor';
   glucose: GlucoseValue;
+  timeMs: number;
   lastTreatment: EntryOf<'meal'> | null;
 }
 
@@ -41,11 +42,12 @@ export function findCurrentLow(
   const lastTreatment = meals.findLast((meal) => meal.isLowTreatment) ?? null;
   const reading = sensorGlucose?.isStale ? undefined : sensorGlucose?.reading;
   if (reading && isLowValue(reading.glucose, settings)) {
-    return { source: 'sensor', glucose: reading.glucose, lastTreatment };
+    return { source: 'sensor', glucose: reading.glucose, timeMs: reading.timeMs, lastTreatment };
   }
   const fingerPrick = filterEntries(recentEntries, 'glucose').at(-1);
   if (fingerPrick && isLowValue(fingerPrick.glucose, settings)) {
-    return { source: 'fingerPrick', glucose: fingerPrick.glucose, lastTreatment };
+    const { glucose, timeMs } = fingerPrick;
+    return { source: 'fingerPrick', glucose, timeMs, lastTreatment };
   }
   return null;
 }

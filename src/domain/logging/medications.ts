@@ -5,14 +5,16 @@ import { type Entry, type EntryOf, filterEntries } from '../entries';
 import type { Formatter } from '../formatter';
 import { type AmountRules, createAmountSchema, formatOptionalInput } from './amountRules';
 import { createItemNameSchema } from './catalogNames';
+import { formatDoseUnit } from './doseUnits';
 
 export type MedicationValues = Omit<Medication, 'id' | 'updatedAtMs'>;
 
-export const DOSE_UNITS = ['mg', 'mcg', 'g', 'ml', 'tablets', 'units'];
-
 /** "500 mg". */
-export function formatUsualDose(medication: MedicationValues, formatter: Formatter): string {
-  return `${formatter.formatNumber(medication.usualDose, 3)} ${medication.doseUnit}`;
+export function formatUsualDose(
+  { usualDose, doseUnit }: MedicationValues,
+  formatter: Formatter,
+): string {
+  return `${formatter.formatNumber(usualDose, 3)} ${formatDoseUnit(usualDose, doseUnit)}`;
 }
 
 /** The doses of `medication` among `entries`. An imported dose has only a name to match by. */

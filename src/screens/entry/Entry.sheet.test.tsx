@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import type { Entry } from '@/domain/entries';
+import { type Entry, filterEntries } from '@/domain/entries';
 import { DAY_MS, HOUR_MS } from '@/domain/time';
 import { type EntrySheetRequest, openEntrySheet } from '@/stores/entrySheet.store';
 
@@ -8,7 +8,12 @@ import { buildEntry } from '../../../test/fakes/builders';
 import { DEFAULT_TEST_TIME_MS as NOW_MS } from '../../../test/fakes/FakeClock';
 import { listStoredEntries } from '../../../test/support/entryForm';
 import { fillField, getField, openEntryForm, pressChoice } from '../../../test/support/entrySheet';
-import { flushUpdates, pressButton, renderApp } from '../../../test/support/renderApp';
+import {
+  advanceMinutes,
+  flushUpdates,
+  pressButton,
+  renderApp,
+} from '../../../test/support/renderApp';
 
 const PORRIDGE = {
   name: 'Porridge',
@@ -109,6 +114,40 @@ describe('the time', () => {
 
     expect(screen.getByText('Choose a time that is not in the future')).toBeOnTheScreen();
   });
+});
+
+describe('the time of an entry from another time zone', () => {
+  const meal = buildEntry('meal', {
+    timeMs: Date.parse('2026-06-14T08:00+02:00'),
+    offsetMinutes: 120,
+  });
+
+  it('is corrected in that zone', async () => {
+    const { services } = await renderWithEntries(meal);
+    await requestSheet({ mode: 'edit', entry: meal });
+    await pickTime('2026-06-14T08:15:00Z');
+    await pressButton('Save');
+
+    expect(listStoredEntries(services)).toMatchObject([
+      { timeMs: Date.parse('2026-06-14T08:15+02:00'), offsetMinutes: 120 },
+    ]);
+  });
+});
+
+it('returns to a bolus when a long-acting insulin was pressed by mistake', async () => {
+  const { services } = await renderApp({
+    seed: ({ insulins }) => {
+      insulins.saveItem({ name: 'NovoRapid', kind: 'rapid', rxcui: null });
+      insulins.saveItem({ name: 'Tresiba', kind: 'long', rxcui: null });
+    },
+  });
+  await openEntryForm('Insulin');
+  await fillField('Dose', '4');
+  await pressChoice('radio', 'Tresiba');
+  await pressChoice('radio', 'NovoRapid');
+  await pressButton('Save');
+
+  expect(listStoredEntries(services)).toMatchObject([{ kind: 'bolus', insulinName: 'NovoRapid' }]);
 });
 
 describe('a second basal dose', () => {
@@ -235,6 +274,33 @@ describe('the low treatment', () => {
     const { services } = await logTreatment();
     await pressButton('Undo');
     expect(listStoredEntries(services)).toMatchObject([{ id: lowReading.id }]);
+  });
+
+  it('is stored once by a double tap on Log another', async () => {
+    const { services, fakes } = await logTreatment();
+    await advanceMinutes(fakes, 15);
+
+    await pressButton(/^Log another/);
+    await pressButton(/^Log another/);
+
+    expect(filterEntries(listStoredEntries(services), 'meal')).toHaveLength(2);
+  });
+
+  it('keeps the earlier treatment after a double tap on Undo', async () => {
+    const { services, fakes } = await logTreatment();
+    await advanceMinutes(fakes, 15);
+    await pressButton(/^Log another/);
+
+    await pressButton('Undo');
+    await pressButton('Undo');
+
+    expect(filterEntries(listStoredEntries(services), 'meal')).toHaveLength(1);
+  });
+
+  it('is offered with the age of the low value', async () => {
+    const { fakes } = await renderWithEntries(lowReading);
+    await advanceMinutes(fakes, 25);
+    expect(screen.getByText('Finger prick: 3.4 mmol/L, 25 min ago')).toBeOnTheScreen();
   });
 
   it('says that no reminder is set while notifications are blocked', async () => {

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
+import { openEntrySheet } from '@/stores/entrySheet.store';
+
 import { createFakeAdapters, type FakeAdapters } from '../../../test/fakes/createFakeAdapters';
 import { mockBackButton } from '../../../test/support/mockBackButton';
 import {
@@ -54,6 +56,19 @@ describe('AppLockGate', () => {
     await lockOverOpenForm();
     expect(screen.getByText('Evenday is locked')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Carbs')).toBeNull();
+  });
+
+  // The focused field would raise the keyboard over the lock screen.
+  it("opens a reminder's form only after unlocking", async () => {
+    const { fakes } = await renderWithDeviceLock({ isEnabled: true, promptResult: 'cancelled' });
+    act(() => openEntrySheet({ mode: 'add', type: 'meal' }));
+    await flushUpdates();
+    expect(screen.queryByLabelText('Carbs', { includeHiddenElements: true })).toBeNull();
+
+    fakes.deviceLock.promptResult = 'success';
+    await pressButton('Unlock');
+
+    expect(screen.getByLabelText('Carbs')).toBeOnTheScreen();
   });
 
   it('returns to the half-filled form', async () => {

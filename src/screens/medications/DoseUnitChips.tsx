@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { FilterChips } from '@/components';
-import { DOSE_UNITS } from '@/domain/logging/medications';
+import { DOSE_UNITS } from '@/domain/logging/doseUnits';
 
 interface DoseUnitChipsProps {
   value: string;

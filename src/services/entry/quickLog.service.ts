@@ -7,11 +7,12 @@ import {
   type LowTreatment,
 } from '@/domain/logging/lowTreatment';
 import { listMedicationDoses } from '@/domain/logging/medications';
-import { getRecentRange, HOUR_MS } from '@/domain/time';
+import { getRecentRange, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 import type { ServiceContext } from '../serviceContext';
 
 const REPEAT_DOSE_WINDOW_MS = 4 * HOUR_MS;
+const REPEATED_TAP_WINDOW_MS = MINUTE_MS;
 
 /** The entries that Today logs in one tap. A failed write throws. */
 export class QuickLogService {
@@ -35,6 +36,11 @@ export class QuickLogService {
       foodName: name,
       isLowTreatment: true,
     });
+  }
+
+  /** Whether `entry` is so new that a tap on its buttons belongs to the act of logging it. */
+  isJustLogged(entry: Entry): boolean {
+    return this.context.time.getNow().timeMs - entry.timeMs < REPEATED_TAP_WINDOW_MS;
   }
 
   /** A dose of `medication` so recent that logging another one is probably a mistake. */

@@ -4,6 +4,7 @@ import { SegmentedControl } from '@/components';
 import type { DoseKind } from '@/domain/entries';
 import { DOSE_KIND_LABELS } from '@/domain/entryTypes';
 import type { InsulinChoice } from '@/domain/logging/formValues';
+import { selectDoseKind } from '@/domain/logging/insulinForm';
 import { useServices } from '@/stores/ServicesContext';
 
 import { BASAL_APPEARANCE, ENTRY_TYPE_APPEARANCE } from '../entryAppearance';
@@ -33,8 +34,8 @@ export function InsulinFields({ draft, autoFocus }: EntryFieldsProps) {
   }
 
   function changeInsulin(choice: InsulinChoice) {
-    const isBasalOnly = isNewDose && choice.insulinKind === 'long';
-    setFields({ insulin: choice, doseKind: isBasalOnly ? 'basal' : doseKind });
+    const kind = isNewDose ? selectDoseKind(doseKind, insulin, choice) : doseKind;
+    setFields({ insulin: choice, doseKind: kind });
   }
 
   return (

@@ -2,8 +2,13 @@ import { type Control, useController, useFormState, useWatch } from 'react-hook-
 
 import { DateTimeField, FieldMessage } from '@/components';
 import type { Entry } from '@/domain/entries';
-import { resolveEntryTime } from '@/domain/logging/entryEdit';
+import {
+  convertFromPickerMs,
+  convertToPickerMs,
+  resolveEntryTime,
+} from '@/domain/logging/entryTime';
 import type { EntryFormValues, EntrySubmission } from '@/domain/logging/formValues';
+import { isFromOtherTimeZone } from '@/domain/recordedTimeZone';
 import { FUTURE_TOLERANCE_MS, getLocalDayIndex, MINUTE_MS } from '@/domain/time';
 import { useServices } from '@/stores/ServicesContext';
 import { useFormatter } from '@/stores/useFormatter';
@@ -27,11 +32,13 @@ export function TimeField({ control, storedEntry }: TimeFieldProps) {
   const isDateOnly = useWatch({ control, name: 'type' }) === 'labA1c';
 
   const time = resolveEntryTime(field.value ?? nowMs, clock, storedEntry);
+  const maximumTime = resolveEntryTime(nowMs + FUTURE_TOLERANCE_MS, clock, storedEntry);
   const dateText = formatter.formatRelativeDate(getLocalDayIndex(time), todayIndex);
   const dateTimeText = `${field.value === null ? 'Now' : dateText}, ${formatter.formatTime(time)}`;
 
-  // The picker drops seconds, so confirming it unchanged must not count as a new time.
-  function changeTime(timeMs: number) {
+  function changeTime(pickerMs: number) {
+    const timeMs = convertFromPickerMs(pickerMs, time, maximumTime.timeMs, clock);
+    // The picker drops seconds, so confirming it unchanged must not count as a new time.
     const isStoredTime = storedEntry && isSameMinute(timeMs, storedEntry.timeMs);
     field.onChange(isStoredTime ? storedEntry.timeMs : timeMs);
   }
@@ -42,15 +49,20 @@ export function TimeField({ control, storedEntry }: TimeFieldProps) {
       label={isDateOnly ? 'Date' : 'Time'}
       mode={isDateOnly ? 'date' : 'datetime'}
       displayText={isDateOnly ? dateText : dateTimeText}
-      valueMs={time.timeMs}
-      maximumMs={nowMs + FUTURE_TOLERANCE_MS}
+      valueMs={convertToPickerMs(time, clock)}
+      maximumMs={convertToPickerMs(maximumTime, clock)}
       onChange={changeTime}
     />
   );
 }
 
-/** The error of `TimeField`, for which the sheet's title row has no room. */
-export function TimeError() {
+/** The error or hint of `TimeField`, for which the sheet's title row has no room. */
+export function TimeMessage({ storedEntry }: Pick<TimeFieldProps, 'storedEntry'>) {
+  const { clock } = useServices().adapters;
   const { errors } = useFormState<EntryFormValues>({ name: 'timeMs' });
-  return <FieldMessage error={errors.timeMs?.message} />;
+  const hint =
+    storedEntry && isFromOtherTimeZone(storedEntry, clock)
+      ? 'Shown in the time zone where it was logged'
+      : undefined;
+  return <FieldMessage error={errors.timeMs?.message} hint={hint} />;
 }
