@@ -27,7 +27,7 @@ export interface RatioPair extends ZonedTime {
 }
 
 /** Medians over the pairs that have both readings and no further food. */
-export interface RatioOutcome {
+interface RatioOutcome {
   pairCount: number;
   beforeMgdl: number;
   afterMgdl: number;

@@ -63,11 +63,7 @@ export function concatenateSeries(parts: readonly GlucoseSeries[]): GlucoseSerie
 }
 
 /** A view of the readings from `startIndex` up to, and excluding, `endIndex`. */
-export function sliceSeries(
-  series: GlucoseSeries,
-  startIndex: number,
-  endIndex: number,
-): GlucoseSeries {
+function sliceSeries(series: GlucoseSeries, startIndex: number, endIndex: number): GlucoseSeries {
   return {
     length: Math.max(0, endIndex - startIndex),
     timesSeconds: series.timesSeconds.subarray(startIndex, endIndex),

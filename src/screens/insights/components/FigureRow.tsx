@@ -24,9 +24,6 @@ const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 border-t border-separa
 export function FigureRow(props: FigureRowProps) {
   const { label, explanation, value, unit, tone, isPlaceholder, leading, onPress } = props;
   const isStacked = useIsLargeText();
-  const description = [label, explanation, unit ? `${value} ${unit}` : value]
-    .filter(Boolean)
-    .join(', ');
   const content = (
     <>
       {leading}
@@ -53,7 +50,7 @@ export function FigureRow(props: FigureRowProps) {
   );
   if (!onPress) {
     return (
-      <View accessible role="group" aria-label={description} className={ROW_CLASSES}>
+      <View accessible role="group" className={ROW_CLASSES}>
         {content}
       </View>
     );
@@ -61,7 +58,6 @@ export function FigureRow(props: FigureRowProps) {
   return (
     <Pressable
       role="button"
-      aria-label={description}
       onPress={() => onPress()}
       className={cn(ROW_CLASSES, 'active:opacity-60')}
     >
