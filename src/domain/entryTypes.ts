@@ -1,5 +1,6 @@
 import type { DoseKind, Entry, EntryOf, EntryType, GlucoseContext } from './entries';
 import type { Formatter } from './formatter';
+import { formatDoseUnit } from './logging/doseUnits';
 import { getMealBlock, MEAL_BLOCK_LABELS } from './time';
 
 export const DOSE_KIND_LABELS: Record<DoseKind, string> = {
@@ -63,7 +64,9 @@ export const ENTRY_TYPE_REGISTRY: { [Type in EntryType]: EntryTypeDefinition<Typ
     pluralLabel: 'Medication',
     getName: (entry) => entry.medicationName,
     formatAmount: (entry, formatter) =>
-      entry.dose === null ? ['', ''] : [formatter.formatNumber(entry.dose, 3), entry.doseUnit],
+      entry.dose === null
+        ? ['', '']
+        : [formatter.formatNumber(entry.dose, 3), formatDoseUnit(entry.dose, entry.doseUnit)],
   },
   bloodPressure: {
     label: 'Blood pressure',

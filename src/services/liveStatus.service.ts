@@ -8,7 +8,7 @@ import {
   SPARKLINE_DURATION_MS,
 } from '@/domain/snapshot';
 import { type Unsubscribe, WritableState } from '@/domain/state';
-import { compareByTime, FUTURE_TOLERANCE_MS, isInTimeRange, SECOND_MS } from '@/domain/time';
+import { FUTURE_TOLERANCE_MS, SECOND_MS } from '@/domain/time';
 
 import { CoalescingTask } from './coalescingTask';
 import { ActivityPublisher, type ActivityStatus } from './liveStatus/activityPublisher';
@@ -129,11 +129,6 @@ export class LiveStatusService implements ServiceLifecycle {
     if (status === 'disconnected' || lastReadingMs === null) return [];
     const latestMs = Math.min(lastReadingMs, nowMs + FUTURE_TOLERANCE_MS);
     const range = { startMs: latestMs - SPARKLINE_DURATION_MS, endMs: latestMs + 1 };
-    const storedReadings = this.context.diary.listReadings(range);
-    // A low must reach the lock screen even when storage is full.
-    const unsavedReadings = this.sensorState.unsavedReadings
-      .getState()
-      .filter(({ timeMs }) => isInTimeRange(timeMs, range));
-    return [...storedReadings, ...unsavedReadings].sort(compareByTime);
+    return this.context.diary.listReadings(range);
   }
 }

@@ -2,8 +2,9 @@ import { createTimeline, type GlucoseTimeline } from '@/domain/charts/timeline';
 import type { CurrentGlucose } from '@/domain/currentGlucose';
 import type { Entry, EntryOf } from '@/domain/entries';
 import { getTargetRange } from '@/domain/profile';
+import { getRecordedTimeZone } from '@/domain/recordedTimeZone';
 import { type GlucoseSummary, summarizeGlucose } from '@/domain/statistics/summary';
-import { getDayRange, getLocalDayIndex, getRecentRange, type TimeZone } from '@/domain/time';
+import { getDayRange, getLocalDayIndex, getRecentRange } from '@/domain/time';
 
 import type { ServiceContext } from './serviceContext';
 
@@ -80,11 +81,7 @@ export class TodayService {
     const series = diary.readDailySensorSeries(dayIndex, dayIndex).get(dayIndex);
 
     // A day recorded in another time zone keeps that zone's hours on its axis.
-    const firstItem = readings[0] ?? entries[0];
-    const timeZone: TimeZone =
-      firstItem && firstItem.offsetMinutes !== adapters.clock.getOffsetMinutes(firstItem.timeMs)
-        ? { getOffsetMinutes: () => firstItem.offsetMinutes }
-        : adapters.clock;
+    const timeZone = getRecordedTimeZone(readings[0] ?? entries[0], adapters.clock);
     return {
       timeline: createTimeline(getDayRange(dayIndex, timeZone), timeZone, readings, entries),
       entries,

@@ -115,3 +115,13 @@ test('a double tap on the low treatment logs it once', async ({ page }) => {
 
   await expect(page.getByLabel('Carbs: 15 g')).toBeVisible();
 });
+
+test('a small phone shows the low value and its treatment without scrolling', async ({ page }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await openApp(page, { scenario: 'type1' });
+  await page.evaluate(() => window.evenday.advanceMinutes(1));
+  await page.evaluate(() => window.evenday.fakes.sensorSources.emitReading(61));
+
+  await expect(getButton(page, 'Log Apple juice, 15 g')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('latest-glucose')).toBeInViewport({ ratio: 1 });
+});

@@ -149,6 +149,11 @@ defineScreenshot('low-treatment-first', EMPTY, async (page) => {
 
 defineScreenshot('low-treatment-offer', { scenario: 'type1' }, emitLowReading);
 
+defineScreenshot('low-treatment-small-phone', TYPE_1, async (page) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await emitLowReading(page);
+});
+
 defineScreenshot('low-treatment-logged', { scenario: 'type1' }, async (page) => {
   await emitLowReading(page);
   await getButton(page, /^Log Apple juice/).click();

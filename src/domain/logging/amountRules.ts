@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { parseDecimal } from '../decimal';
+import { normalizeDecimalText, parseDecimal } from '../decimal';
 import type { Formatter } from '../formatter';
 import {
   convertFromA1cPercent,
@@ -161,7 +161,7 @@ export function createAmountSchema(rule: AmountRule, storedValue?: number | null
       }
 
       if (storedValue != null && text === rule.formatInput(storedValue)) return storedValue;
-      if (GROUPED_THOUSANDS_PATTERN.test(text)) {
+      if (GROUPED_THOUSANDS_PATTERN.test(normalizeDecimalText(text))) {
         return rejectText('Leave out the thousands separator, or use fewer decimals');
       }
       const typedValue = parseDecimal(text);

@@ -94,8 +94,8 @@ it('rejects a diastolic pressure that is not below the systolic one', () => {
   ]);
 });
 
-it('rejects "1,000" instead of storing a dose of 1', () => {
-  expect(listMessages({ type: 'medication', medicationName: 'Metformin', dose: '1,000' })).toEqual([
+it.each(['1,000', '١٫٠٠٠'])('rejects "%s" instead of storing a dose of 1', (dose) => {
+  expect(listMessages({ type: 'medication', medicationName: 'Metformin', dose })).toEqual([
     'Leave out the thousands separator, or use fewer decimals',
   ]);
 });
