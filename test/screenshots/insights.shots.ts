@@ -11,7 +11,7 @@ async function openDetail(page: Page, buttonName: RegExp) {
   await page.getByRole('button', { name: buttonName }).first().click();
 }
 
-/** Opens a screen that only full data links to, then removes all but the last `dayCount` days. */
+/** Removes all but the last `dayCount` days, for a screen that only fuller data links to. */
 async function keepLastDays(page: Page, dayCount: number) {
   await page.evaluate((keptDayCount) => {
     const { repository, time } = window.evenday.services;
@@ -40,7 +40,6 @@ const ALWAYS_LINKED_SCREENS = {
   a1c: /^HbA1c/,
   ratio: /^Breakfast/,
   calendar: /^Calendar/,
-  activity: /^Heart rate and activity/,
   report: /^Report/,
 };
 
@@ -50,6 +49,24 @@ for (const [name, buttonName] of Object.entries(ALWAYS_LINKED_SCREENS)) {
       openDetail(page, buttonName),
     );
   }
+}
+
+// The simulated health store has values for every day, so reading stops and the clock moves on.
+for (const [amount, skippedDayCount] of [
+  ['type1', 0],
+  ['sparse', 12],
+  ['empty', 15],
+] as const) {
+  defineScreenshot(`insights-activity-${amount}`, { scenario: amount }, async (page) => {
+    await openDetail(page, /^Heart rate and activity/);
+    await page.evaluate(async (dayCount) => {
+      const { services, fakes } = window.evenday;
+      services.health.disableReading();
+      await services.health.refresh();
+      fakes.clock.setTime(fakes.clock.getTimeMs() + dayCount * 86_400_000);
+      await services.time.refresh();
+    }, skippedDayCount);
+  });
 }
 
 const DATA_DEPENDENT_SCREENS: [name: string, scenario: ScenarioName, buttonName: RegExp][] = [

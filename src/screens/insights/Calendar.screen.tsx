@@ -4,6 +4,7 @@ import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { Card, IconButton, Screen, Text } from '@/components';
+import { FIXED_TEXT_PROPS } from '@/components/charts/AxisLabel';
 import { ChartLegend, type LegendItem } from '@/components/charts/ChartLegend';
 import { getCalendarMonth } from '@/domain/calendar';
 import type { Services } from '@/services/services';
@@ -11,7 +12,7 @@ import { useFormatter } from '@/stores/useFormatter';
 import { useTodayIndex } from '@/stores/useNow';
 import { useQuery } from '@/stores/useQuery';
 
-import { CalendarDay, GRID_TEXT_PROPS, IN_RANGE_LEVELS } from './components/CalendarDay';
+import { CalendarDay, IN_RANGE_LEVELS } from './components/CalendarDay';
 import { Footnote } from './components/Footnote';
 
 const LEGEND_ITEMS: LegendItem[] = [
@@ -63,7 +64,7 @@ export function CalendarScreen() {
               <Text
                 key={dayIndex}
                 variant="caption"
-                {...GRID_TEXT_PROPS}
+                {...FIXED_TEXT_PROPS}
                 className="flex-1 text-center"
               >
                 {formatter.formatDate(dayIndex, 'weekday')}

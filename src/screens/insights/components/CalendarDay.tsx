@@ -2,6 +2,7 @@ import { cn } from 'heroui-native/utils';
 import { Pressable, View } from 'react-native';
 
 import { Text, TONE_CLASSES, type Tone } from '@/components';
+import { FIXED_TEXT_PROPS } from '@/components/charts/AxisLabel';
 import { getDayOfMonth } from '@/domain/calendar';
 import type { DayGlucose } from '@/domain/statistics/dayGlucose';
 import { roundRangePercents } from '@/domain/statistics/summary';
@@ -19,9 +20,6 @@ export const IN_RANGE_LEVELS = [
   tone: Tone;
   className: string;
 }[];
-
-/** Seven columns leave no room for larger text; each day's label serves large-text users. */
-export const GRID_TEXT_PROPS = { allowFontScaling: false, style: { fontSize: 13, lineHeight: 19 } };
 
 interface CalendarDayProps {
   dayIndex: number;
@@ -61,10 +59,10 @@ export function CalendarDay({ dayIndex, todayIndex, glucose }: CalendarDayProps)
           dayIndex === todayIndex && 'border-foreground',
         )}
       >
-        <Text variant="caption" tone={isFuture ? 'muted' : 'foreground'} {...GRID_TEXT_PROPS}>
+        <Text variant="caption" tone={isFuture ? 'muted' : 'foreground'} {...FIXED_TEXT_PROPS}>
           {getDayOfMonth(dayIndex)}
         </Text>
-        <Text variant="label" className="font-bold tracking-tight" {...GRID_TEXT_PROPS}>
+        <Text variant="label" className="font-bold tracking-tight" {...FIXED_TEXT_PROPS}>
           {percent}
         </Text>
         {hasLow && <View className="absolute bottom-0.5 size-1.5 rounded-full bg-very-low-fill" />}
