@@ -1,4 +1,6 @@
-import type { Catalog, CatalogItem } from '@/domain/catalog';
+import type { Catalog, CatalogItem, Medication } from '@/domain/catalog';
+import { findItemByName } from '@/domain/logging/catalogNames';
+import { isSameReminder, type Reminder } from '@/domain/reminders';
 import type { BackupCatalogs } from '@/formats/backup/backupRecords';
 import { FOODS_DOCUMENT, INSULINS_DOCUMENT, MEDICATIONS_DOCUMENT } from '@/storage/documents';
 import { IMPORTS_DOCUMENT } from '@/storage/fileDocuments';
@@ -16,17 +18,45 @@ export function readCatalogs(repository: Repository): BackupCatalogs {
   };
 }
 
-/** Keeps every stored item, takes a newer version from `backup`, and revives no deleted item. */
+/** Finds the element of `storedItems` that the user set up again in place of `item`. */
+type FindEquivalent<Item> = (storedItems: readonly Item[], item: Item) => Item | undefined;
+
+function findByName<Item extends CatalogItem>(storedItems: readonly Item[], item: Item) {
+  return findItemByName(storedItems, item.name);
+}
+
+const findSameReminder: FindEquivalent<Reminder> = (storedItems, reminder) =>
+  storedItems.find((stored) => isSameReminder(stored, reminder));
+
+/** Points each reminder of a medication that the merge skips at the stored one with its name. */
+function relinkReminders(
+  { reminders, medications }: BackupCatalogs,
+  storedMedications: readonly Medication[],
+): Catalog<Reminder> {
+  const items = reminders.items.map((reminder) => {
+    const medication = medications.items.find(({ id }) => id === reminder.medicationId);
+    const isStored = storedMedications.some(({ id }) => id === reminder.medicationId);
+    const equivalent = medication && !isStored && findByName(storedMedications, medication);
+    return equivalent ? { ...reminder, medicationId: equivalent.id } : reminder;
+  });
+  return { ...reminders, items };
+}
+
+/**
+ * Keeps every stored item and takes a newer version from `backup`. It adds no item that was deleted
+ * or that has a stored equivalent.
+ */
 function mergeCatalog<Item extends CatalogItem>(
   stored: Catalog<Item>,
   backup: Catalog<Item>,
+  findEquivalent?: FindEquivalent<Item>,
 ): Catalog<Item> {
   const itemsById = new Map(stored.items.map((item) => [item.id, item]));
   for (const item of backup.items) {
     const storedItem = itemsById.get(item.id);
     const shouldRestore = storedItem
       ? item.updatedAtMs > storedItem.updatedAtMs
-      : !stored.deletedIds.includes(item.id);
+      : !stored.deletedIds.includes(item.id) && !findEquivalent?.(stored.items, item);
     if (shouldRestore) itemsById.set(item.id, item);
   }
   const addedDeletedIds = backup.deletedIds.filter(
@@ -48,20 +78,22 @@ export function planCatalogMerges(
   function planMerge<Item extends CatalogItem>(
     definition: DocumentDefinition<Catalog<Item>>,
     backup: Catalog<Item>,
+    findEquivalent?: FindEquivalent<Item>,
   ): CatalogMerge {
     const document = repository.openDocument(definition);
     const stored = document.getState();
-    const merged = mergeCatalog(stored, backup);
+    const merged = mergeCatalog(stored, backup, findEquivalent);
     return {
       changedItemCount: merged.items.filter((item) => !stored.items.includes(item)).length,
       writeCatalog: () => document.write(merged),
     };
   }
+  const reminders = relinkReminders(catalogs, readCatalogs(repository).medications.items);
   return {
-    insulins: planMerge(INSULINS_DOCUMENT, catalogs.insulins),
-    foods: planMerge(FOODS_DOCUMENT, catalogs.foods),
-    medications: planMerge(MEDICATIONS_DOCUMENT, catalogs.medications),
-    reminders: planMerge(REMINDERS_DOCUMENT, catalogs.reminders),
+    insulins: planMerge(INSULINS_DOCUMENT, catalogs.insulins, findByName),
+    foods: planMerge(FOODS_DOCUMENT, catalogs.foods, findByName),
+    medications: planMerge(MEDICATIONS_DOCUMENT, catalogs.medications, findByName),
+    reminders: planMerge(REMINDERS_DOCUMENT, reminders, findSameReminder),
     imports: planMerge(IMPORTS_DOCUMENT, catalogs.imports),
   };
 }
