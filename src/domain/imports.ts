@@ -16,11 +16,11 @@ export const importRecordSchema = z.object({
   id: z.string(),
   /** The label of the format. The file name is not kept, because it can hold the patient's name. */
   name: z.string(),
-  /** The time of the import; an imported entry with a later `updatedAtMs` has been edited. */
+  /** The `updatedAtMs` of the entries as imported; an entry with a later one has been edited. */
   updatedAtMs: z.number(),
   firstDayIndex: z.number(),
   lastDayIndex: z.number(),
-  /** False while the import or its undo has been started and not finished. */
+  /** False after an interrupted import or undo, or the undo of an import that this one overlaps. */
   isComplete: z.boolean(),
 });
 
@@ -37,13 +37,25 @@ export function sumCounts(counts: RecordCounts): number {
   return Object.values(counts).reduce((total, count) => total + count, 0);
 }
 
-const IMPORT_ORIGIN_PREFIX = 'import:';
+/**
+ * The imports of the same format that followed `record` and overlap its period. They skipped the
+ * shared records as duplicates, so undoing `record` removes those from them too.
+ */
+export function listOverlappingImports(
+  history: readonly ImportRecord[],
+  record: ImportRecord,
+): ImportRecord[] {
+  return history
+    .slice(history.findIndex(({ id }) => id === record.id) + 1)
+    .filter(
+      ({ name, firstDayIndex, lastDayIndex }) =>
+        name === record.name &&
+        firstDayIndex <= record.lastDayIndex &&
+        lastDayIndex >= record.firstDayIndex,
+    );
+}
 
 /** The `origin` of the sensor readings that the import added. */
 export function getImportOrigin(importId: string): string {
-  return IMPORT_ORIGIN_PREFIX + importId;
-}
-
-export function isImportOrigin(origin: string): boolean {
-  return origin.startsWith(IMPORT_ORIGIN_PREFIX);
+  return `import:${importId}`;
 }

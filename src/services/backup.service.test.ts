@@ -1,6 +1,8 @@
-import type { Entry } from '@/domain/entries';
+import { type Entry, filterEntries } from '@/domain/entries';
+import { DEFAULT_AFTER_MEAL_REMINDER } from '@/domain/reminders';
 import { DAY_MS, MINUTE_MS } from '@/domain/time';
 import { MAX_BACKUP_BYTES } from '@/formats/backup/readBackup';
+import { REMINDERS_DOCUMENT } from '@/storage/reminderDocuments';
 
 import { buildEntry, buildReading } from '../../test/fakes/builders';
 import { buildClarityCsv, buildClarityReadings } from '../../test/fakes/exportFiles';
@@ -10,6 +12,7 @@ import { startTestSensor } from '../../test/fakes/startTestSensor';
 import { startTestServices } from '../../test/fakes/startTestServices';
 import {
   createBackupText,
+  exportCsvText,
   importText,
   listAllEntries,
   listAllReadings,
@@ -162,6 +165,95 @@ describe('restore merge', () => {
     const { services } = await startTestServices({ profile: null });
     await restoreText(services, await createBackupText(await startTestSensor()));
     expect(services.sensorState.state.getState().status).toBe('disconnected');
+  });
+});
+
+describe('restore after an import on a new phone', () => {
+  const CLARITY_TEXT = buildClarityCsv([
+    { time: '2026-06-15T08:00:00', type: 'Insulin', subtype: 'Fast-Acting', insulin: 6 },
+  ]);
+
+  function correctDose(services: Services, units: number): void {
+    const [dose] = filterEntries(listAllEntries(services), 'insulin');
+    services.diary.editEntries({ removed: [dose!], saved: [{ ...dose!, units }] });
+  }
+
+  async function importThenRestore(fileText: string, backupText: string) {
+    const { services, fakes } = await startTestServices();
+    fakes.clock.advanceTime(7 * DAY_MS);
+    await importText(services, fileText);
+    await restoreText(services, backupText);
+    return listAllEntries(services);
+  }
+
+  it('restores a correction to a dose from another app', async () => {
+    const oldPhone = await startTestServices();
+    await importText(oldPhone.services, CLARITY_TEXT);
+    correctDose(oldPhone.services, 4);
+    const entries = await importThenRestore(CLARITY_TEXT, await createBackupText(oldPhone));
+    expect(entries).toMatchObject([{ units: 4 }]);
+  });
+
+  it('restores a correction that was made after the CSV export', async () => {
+    const oldPhone = await startTestServices();
+    oldPhone.services.diary.addEntries([buildEntry('insulin', { units: 6 })]);
+    const csvText = await exportCsvText(oldPhone);
+    correctDose(oldPhone.services, 4);
+    const entries = await importThenRestore(csvText, await createBackupText(oldPhone));
+    expect(entries).toMatchObject([{ units: 4 }]);
+  });
+
+  it('keeps a correction in a CSV export that is newer than the backup', async () => {
+    const oldPhone = await startTestServices();
+    oldPhone.services.diary.addEntries([buildEntry('insulin', { units: 6 })]);
+    const backupText = await createBackupText(oldPhone);
+    correctDose(oldPhone.services, 4);
+    oldPhone.fakes.clock.advanceTime(DAY_MS);
+    oldPhone.services.repository.readings.addReadings([buildReading(NOW_MS + DAY_MS, 110)]);
+    const entries = await importThenRestore(await exportCsvText(oldPhone), backupText);
+    expect(entries).toMatchObject([{ units: 4 }]);
+  });
+});
+
+describe('restore on a phone whose lists were set up again', () => {
+  async function startWithMedication(id: string, reminderMinutes: number) {
+    const started = await startTestServices();
+    started.services.medications.saveItem({ ...METFORMIN, id });
+    started.services.repository.openDocument(REMINDERS_DOCUMENT).write({
+      items: [
+        {
+          ...DEFAULT_AFTER_MEAL_REMINDER,
+          id: `${id}-reminder`,
+          kind: 'medication',
+          medicationId: id,
+          minutes: reminderMinutes,
+        },
+      ],
+      deletedIds: [],
+    });
+    return started;
+  }
+
+  async function restoreCatalogs(backupReminderMinutes: number) {
+    const text = await createBackupText(await startWithMedication('old', backupReminderMinutes));
+    const { services } = await startWithMedication('new', 480);
+    await restoreText(services, text);
+    return readDiaryState(services).catalogs;
+  }
+
+  it('does not list a medication twice', async () => {
+    expect((await restoreCatalogs(480)).medications.items).toMatchObject([{ id: 'new' }]);
+  });
+
+  it('does not remind of one dose twice', async () => {
+    expect((await restoreCatalogs(480)).reminders.items).toHaveLength(1);
+  });
+
+  it('links a restored reminder to the stored medication', async () => {
+    expect((await restoreCatalogs(1200)).reminders.items).toMatchObject([
+      { medicationId: 'new', minutes: 480 },
+      { medicationId: 'new', minutes: 1200 },
+    ]);
   });
 });
 

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@/domain/time';
+import { DAY_MS, SECOND_MS } from '@/domain/time';
 
 import { buildEntry, buildReading } from '../../test/fakes/builders';
 import {
@@ -26,6 +26,7 @@ const NOW = '2026-06-15T12:00:00';
 const DOSE: ClarityRow = { time: NOW, type: 'Insulin', subtype: 'Fast-Acting', insulin: 4 };
 const FILE_TEXT = buildClarityCsv([...buildClarityReadings(NOW, 10), DOSE]);
 const LOW_NOW_TEXT = buildClarityCsv(buildClarityReadings(NOW, 3, () => 50));
+const LONGER_TEXT = buildClarityCsv([...buildClarityReadings(NOW, 15), DOSE]);
 const HUNDRED_DAYS_TEXT = buildClarityCsv(buildClarityReadings(NOW, 100 * 288));
 
 const undoLastImport = ({ fileImport }: Services) =>
@@ -66,10 +67,7 @@ describe('import deduplication', () => {
   it('adds only the new part of an overlapping file', async () => {
     const { services } = await startTestServices();
     await importText(services, FILE_TEXT);
-    const plan = await importText(
-      services,
-      buildClarityCsv([...buildClarityReadings(NOW, 15), DOSE]),
-    );
+    const plan = await importText(services, LONGER_TEXT);
     expect(plan.newCounts).toEqual({ sensor: 5 });
   });
 
@@ -78,6 +76,15 @@ describe('import deduplication', () => {
     await importText(services, FILE_TEXT);
     fakes.clock.setTimeZone('Asia/Tokyo');
     expect((await planImportOf(services, FILE_TEXT)).newCounts).toEqual({});
+  });
+
+  it('does not repeat readings that the sensor delivered in another time zone', async () => {
+    const { services } = await startTestServices();
+    const tokyoTimeMs = Date.parse(`${NOW}+09:00`) + 20 * SECOND_MS;
+    services.repository.readings.addReadings([
+      buildReading(tokyoTimeMs, 154, { offsetMinutes: 540 }),
+    ]);
+    expect((await planImportOf(services, FILE_TEXT)).newCounts).toEqual({ sensor: 9, insulin: 1 });
   });
 
   it('keeps two equal doses of the same minute', async () => {
@@ -198,5 +205,33 @@ describe('undoImport', () => {
     await importText(services, FILE_TEXT);
     await undoLastImport(services);
     expect((await planImportOf(services, FILE_TEXT)).newCounts).toEqual({ sensor: 10, insulin: 1 });
+  });
+});
+
+describe('undoImport with a later, overlapping import', () => {
+  async function startWithUndoneFirstImport(laterText: string) {
+    const { services } = await startTestServices();
+    await importText(services, FILE_TEXT);
+    await importText(services, laterText);
+    await services.fileImport.undoImport(services.fileImport.history.getState()[0]!);
+    return services;
+  }
+
+  it('lists the later import as incomplete', async () => {
+    const services = await startWithUndoneFirstImport(LONGER_TEXT);
+    expect(services.fileImport.history.getState()).toMatchObject([{ isComplete: false }]);
+  });
+
+  it('completes the later import when its file is imported again', async () => {
+    const services = await startWithUndoneFirstImport(LONGER_TEXT);
+    await importText(services, LONGER_TEXT);
+    expect(listAllReadings(services)).toHaveLength(15);
+    expect(services.fileImport.history.getState()).toMatchObject([{ isComplete: true }]);
+  });
+
+  it('leaves an import of another period complete', async () => {
+    const mayText = buildClarityCsv(buildClarityReadings('2026-05-15T12:00:00', 10));
+    const services = await startWithUndoneFirstImport(mayText);
+    expect(services.fileImport.history.getState()).toMatchObject([{ isComplete: true }]);
   });
 });

@@ -1,5 +1,10 @@
 import type { Catalog } from '@/domain/catalog';
-import { getImportOrigin, IMPORT_FORMAT_LABELS, type ImportRecord } from '@/domain/imports';
+import {
+  getImportOrigin,
+  IMPORT_FORMAT_LABELS,
+  type ImportRecord,
+  listOverlappingImports,
+} from '@/domain/imports';
 import type { ReadableState } from '@/domain/state';
 import { FUTURE_TOLERANCE_MS } from '@/domain/time';
 import { parseImportFile } from '@/formats/import/parseImportFile';
@@ -69,7 +74,7 @@ export class ImportService {
     const earlierRecord = this.history.getState().find((record) => record.id === id);
     if (!earlierRecord && plan.days.length === 0) return;
 
-    const updatedAtMs = earlierRecord?.updatedAtMs ?? adapters.clock.getTimeMs();
+    const updatedAtMs = earlierRecord?.updatedAtMs ?? plan.updatedAtMs;
     const name = IMPORT_FORMAT_LABELS[format];
     const record = { id, name, firstDayIndex, lastDayIndex, updatedAtMs, isComplete: false };
     this.saveRecord(record);
@@ -83,10 +88,15 @@ export class ImportService {
     this.saveRecord({ ...record, isComplete: true });
   }
 
-  /** Removes what the import added, except entries edited since. The file can be imported again. */
+  /**
+   * Removes what the import added, except entries edited since, and lists the later imports that
+   * overlap it as incomplete. Each of these files can be imported again.
+   */
   async undoImport(record: ImportRecord, options: TaskOptions = {}): Promise<void> {
     const { adapters, repository } = this.context;
-    this.saveRecord({ ...record, isComplete: false });
+    for (const affected of [record, ...listOverlappingImports(this.history.getState(), record)]) {
+      this.saveRecord({ ...affected, isComplete: false });
+    }
     await runBulkWrite(repository, () =>
       runSteps(listStoredDays(repository), startLongTask(adapters.clock, options), (dayIndex) =>
         this.undoDay(record, dayIndex),
@@ -120,7 +130,9 @@ export class ImportService {
 
   private saveRecord(record: ImportRecord): void {
     this.document.update(({ items, deletedIds }) => ({
-      items: [...items.filter(({ id }) => id !== record.id), record],
+      items: items.some(({ id }) => id === record.id)
+        ? items.map((item) => (item.id === record.id ? record : item))
+        : [...items, record],
       deletedIds: deletedIds.filter((id) => id !== record.id),
     }));
   }

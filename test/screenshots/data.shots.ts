@@ -80,6 +80,27 @@ defineScreenshot('data-import-undo', DIALOG, async (page) => {
   await page.getByRole('button', { name: /^Dexcom Clarity.*Undo/ }).click();
 });
 
+async function openOverlappingUndo(page: Page) {
+  await completeImport(page);
+  const longerText = buildClarityCsv(buildClarityReadings(time, 20 * 288));
+  await chooseFile(page, 'Choose another file', 'Clarity_Export_2026-10-14.csv', longerText);
+  await clickButton(page, 'Import');
+  await page.getByText('Import complete').waitFor();
+  await page
+    .getByRole('button', { name: /^Dexcom Clarity.*Undo/ })
+    .last()
+    .click();
+  await page.getByText(/^It overlaps 1 later import/).waitFor();
+}
+
+defineScreenshot('data-import-undo-overlap', DIALOG, openOverlappingUndo);
+
+defineScreenshot('data-import-incomplete', EMPTY, async (page) => {
+  await openOverlappingUndo(page);
+  await clickButton(page, 'Undo import');
+  await page.getByText('Import undone').waitFor();
+});
+
 defineScreenshot('data-export', EMPTY, (page) => openDataScreen(page, 'Export CSV'));
 
 defineScreenshot('data-export-empty-period', EMPTY, async (page) => {

@@ -54,9 +54,10 @@ export class ParsedFile {
   readonly entriesByDay = new Map<number, ParsedEntry[]>();
   readonly skippedRows = new Map<SkipReason, SkippedRows>();
   recordCount = 0;
-  /** The first and last local date; infinite while `recordCount` is 0. */
+  /** The first and last local date, and the last instant; infinite while `recordCount` is 0. */
   firstDayIndex = Infinity;
   lastDayIndex = -Infinity;
+  lastTimeMs = -Infinity;
 
   constructor(
     readonly format: ImportFormat,
@@ -87,6 +88,7 @@ export class ParsedFile {
     const dayIndex = getLocalDayIndex(time);
     if (dayIndex < this.firstDayIndex) this.firstDayIndex = dayIndex;
     if (dayIndex > this.lastDayIndex) this.lastDayIndex = dayIndex;
+    if (time.timeMs > this.lastTimeMs) this.lastTimeMs = time.timeMs;
     this.recordCount++;
   }
 }

@@ -1,14 +1,13 @@
 import type { Entry } from '@/domain/entries';
-import { getEffectiveMgdl } from '@/domain/glucose';
 import {
   addToCounts,
   getImportOrigin,
   type ImportFormat,
-  isImportOrigin,
   type RecordCounts,
   sumCounts,
 } from '@/domain/imports';
 import { ReadingSet, type SensorReading } from '@/domain/readings';
+import { groupItems } from '@/domain/statistics/aggregates';
 import { getLocalMs } from '@/domain/time';
 import type { GlucoseUnit } from '@/domain/units';
 import type { ParsedFile, SkippedRows } from '@/formats/import/parsedFile';
@@ -26,6 +25,8 @@ export interface ImportPlan {
   unit: GlucoseUnit;
   firstDayIndex: number;
   lastDayIndex: number;
+  /** See `ImportRecord.updatedAtMs`. */
+  updatedAtMs: number;
   newCounts: RecordCounts;
   /** Records that the diary has or has deleted, and records that the file repeats. */
   duplicateCount: number;
@@ -39,6 +40,14 @@ function createImportId(file: ParsedFile, sizeBytes: number): string {
   return hashText([file.format, sizeBytes, file.recordCount, file.firstDayIndex].join('/'));
 }
 
+/**
+ * Evenday's CSV holds every edit up to its newest record, and another app's file holds none. The
+ * time of the import would make a restore take the file's value for newer than a later correction.
+ */
+function getEntryVersionMs(file: ParsedFile): number {
+  return file.format === 'evenday' ? file.lastTimeMs : 0;
+}
+
 /** Keeps one of the readings that several uploaders stored for the same measurement. */
 function removeRepeatedUploads(readings: readonly SensorReading[]): readonly SensorReading[] {
   if (readings.every(({ origin }) => origin === readings[0]!.origin)) return readings;
@@ -50,9 +59,14 @@ function removeRepeatedUploads(readings: readonly SensorReading[]): readonly Sen
   });
 }
 
+/** `reading` at its wall-clock time, so that the duplicate rule ignores its time zone. */
+function convertToWallClock(reading: SensorReading): SensorReading {
+  return { ...reading, timeMs: getLocalMs(reading), offsetMinutes: 0 };
+}
+
 /**
- * Removes the readings that an earlier import stored while the phone was in another time zone.
- * They have the same wall-clock time and value, at another instant.
+ * Removes the readings that are stored with the same wall-clock time and another UTC offset: the
+ * sensor delivered them during travel, or an earlier import ran in another time zone.
  */
 function removeZoneShiftedReadings(
   repository: Repository,
@@ -60,17 +74,20 @@ function removeZoneShiftedReadings(
   readings: SensorReading[],
 ): SensorReading[] {
   if (readings.length === 0) return readings;
-  const getKey = (reading: SensorReading) =>
-    `${getLocalMs(reading)}/${getEffectiveMgdl(reading.glucose)}`;
-  const storedKeys = new Set<string>();
-  for (const nearbyDayIndex of [dayIndex - 1, dayIndex, dayIndex + 1]) {
+  const storedReadings = [dayIndex - 1, dayIndex, dayIndex + 1].flatMap((nearbyDayIndex) => {
     const day = repository.readings.readUtcDay(nearbyDayIndex);
-    for (const reading of [...day.readings, ...day.deletedReadings]) {
-      if (isImportOrigin(reading.origin)) storedKeys.add(getKey(reading));
+    return [...day.readings, ...day.deletedReadings];
+  });
+  if (storedReadings.length === 0) return readings;
+
+  const readingsByOffset = groupItems(readings, ({ offsetMinutes }) => offsetMinutes);
+  return [...readingsByOffset].flatMap(([offsetMinutes, offsetReadings]) => {
+    const shiftedReadings = new ReadingSet();
+    for (const stored of storedReadings) {
+      if (stored.offsetMinutes !== offsetMinutes) shiftedReadings.add(convertToWallClock(stored));
     }
-  }
-  if (storedKeys.size === 0) return readings;
-  return readings.filter((reading) => !storedKeys.has(getKey(reading)));
+    return offsetReadings.filter((reading) => !shiftedReadings.has(convertToWallClock(reading)));
+  });
 }
 
 function planReadings(
@@ -178,6 +195,7 @@ export async function planImport(
     unit,
     firstDayIndex,
     lastDayIndex,
+    updatedAtMs: getEntryVersionMs(file),
     newCounts,
     duplicateCount,
     skippedRows,

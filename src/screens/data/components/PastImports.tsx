@@ -10,8 +10,14 @@ export function PastImports({ onUndo }: { onUndo: (record: ImportRecord) => void
   const history = useServiceState(useServices().fileImport.history);
   const formatter = useFormatter();
   if (history.length === 0) return null;
+  const hasIncompleteImport = history.some((record) => !record.isComplete);
   return (
-    <SettingsGroup title="Your imports">
+    <SettingsGroup
+      title="Your imports"
+      footer={
+        hasIncompleteImport ? 'To complete an import, choose the same file again.' : undefined
+      }
+    >
       {[...history].reverse().map((record) => {
         const period = formatPeriod(record, formatter);
         const description = record.isComplete ? period : `Incomplete · ${period}`;

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
 import { requestConfirmation, showToast } from '@/components';
-import type { ImportRecord, RecordCounts } from '@/domain/imports';
+import { formatCount } from '@/domain/formatter';
+import { type ImportRecord, listOverlappingImports, type RecordCounts } from '@/domain/imports';
 import type { DateOrderQuestion } from '@/formats/import/parseOptions';
 import type { DateOrder } from '@/formats/text/dates';
 import type { PickedFile } from '@/platform/files/fileAccess';
@@ -31,6 +32,14 @@ const UNDO_TASK = {
   failureMessage: 'The import could not be undone completely. Check free storage and try again.',
   cancellationMessage: 'Part of the import is still in your diary. Undo it again to finish.',
 };
+
+function describeUndo(overlappingImportCount: number): string {
+  const effect =
+    overlappingImportCount > 0
+      ? `It overlaps ${formatCount(overlappingImportCount, 'later import')}, so the days they share are removed too. Import the later file again to get them back.`
+      : 'Everything it added is removed, even if another file or a backup has it too.';
+  return `${effect} Entries that you have edited are kept.`;
+}
 
 export function useImportFlow() {
   const { fileImport } = useServices();
@@ -71,8 +80,7 @@ export function useImportFlow() {
   async function undoImport(record: ImportRecord): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: `Undo the import from ${record.name}?`,
-      message:
-        'The readings and entries that it added are removed. Entries that you have edited since are kept.',
+      message: describeUndo(listOverlappingImports(fileImport.history.getState(), record).length),
       confirmLabel: 'Undo import',
       isDestructive: true,
     });
