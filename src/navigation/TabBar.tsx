@@ -9,6 +9,7 @@ import { Pressable, View } from 'react-native';
 import { Icon, Text, type IconComponent } from '@/components';
 import { openEntrySheet } from '@/stores/entrySheet.store';
 import type { TabParamList } from './routes';
+import { usePreloadedTabs } from './usePreloadedTabs';
 
 const TAB_ICONS: Record<keyof TabParamList, IconComponent> = {
   Today: House,
@@ -36,6 +37,7 @@ function AddButton() {
 }
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  usePreloadedTabs(navigation);
   const tabs = state.routes.map((route, index) => {
     const isSelected = index === state.index;
     const tone = isSelected ? 'foreground' : 'muted';

@@ -82,7 +82,9 @@ export const DiaryList = memo(function DiaryList({ filter, onClearFilter }: Diar
   );
 
   function renderFooter(): ReactElement {
-    if (status !== 'complete') return <LoadingRows />;
+    if (status === 'loading') return <LoadingRows />;
+    // A skeleton below the last loaded page would animate for as long as the app runs.
+    if (status === 'partial') return <View className="h-40" />;
     if (days.length > 0) return <EndOfList filter={filter} />;
     return <DiaryEmptyState filter={filter} onClearFilter={onClearFilter} />;
   }
