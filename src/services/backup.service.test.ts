@@ -194,6 +194,17 @@ describe('restore after an import on a new phone', () => {
     expect(entries).toMatchObject([{ units: 4 }]);
   });
 
+  it('does not repeat readings that the two phones imported in different time zones', async () => {
+    const fileText = buildClarityCsv(buildClarityReadings('2026-06-14T08:00:00', 10));
+    const oldPhone = await startTestServices();
+    oldPhone.fakes.clock.setTimeZone('Asia/Tokyo');
+    await importText(oldPhone.services, fileText);
+    const { services } = await startTestServices();
+    await importText(services, fileText);
+    await restoreText(services, await createBackupText(oldPhone));
+    expect(listAllReadings(services)).toHaveLength(10);
+  });
+
   it('restores a correction that was made after the CSV export', async () => {
     const oldPhone = await startTestServices();
     oldPhone.services.diary.addEntries([buildEntry('insulin', { units: 6 })]);

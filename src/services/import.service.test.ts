@@ -87,6 +87,14 @@ describe('import deduplication', () => {
     expect((await planImportOf(services, FILE_TEXT)).newCounts).toEqual({ sensor: 9, insulin: 1 });
   });
 
+  it('does not repeat a dose from an hour that daylight saving skips in one zone', async () => {
+    const { services, fakes } = await startTestServices();
+    const text = buildClarityCsv([{ ...DOSE, time: '2026-03-08T02:30:00' }]);
+    await importText(services, text);
+    fakes.clock.setTimeZone('America/New_York');
+    expect((await planImportOf(services, text)).newCounts).toEqual({});
+  });
+
   it('keeps two equal doses of the same minute', async () => {
     const { services } = await startTestServices();
     await importText(services, buildClarityCsv([DOSE, DOSE]));

@@ -94,6 +94,10 @@ export class TimestampParser {
 
   private resolveNearOffsetChange(localMs: number, expectedMs: number | null): ZonedTime {
     const first = resolveLocalTime(localMs, this.timeZone);
+    // A time that the phone's zone skips was recorded elsewhere, and keeps its wall-clock time.
+    if (getLocalMs(first) !== localMs) {
+      return { timeMs: first.timeMs, offsetMinutes: (localMs - first.timeMs) / MINUTE_MS };
+    }
     if (expectedMs === null) return first;
     const laterOffset = this.timeZone.getOffsetMinutes(localMs + DAY_MS);
     const second = createZonedTime(localMs - laterOffset * MINUTE_MS, this.timeZone);

@@ -8,6 +8,7 @@ import { IMPORTS_DOCUMENT } from '@/storage/fileDocuments';
 import type { Repository } from '@/storage/repository';
 
 import { type EntryIndex, SILENT_WRITE } from './diaryScan';
+import { listNearbyReadings, removeZoneShiftedReadings } from './zoneShiftedReadings';
 
 export interface DayMerge {
   newReadings: SensorReading[];
@@ -20,23 +21,23 @@ export interface DayMerge {
 export class DiaryMerge {
   private readonly undoneImportIds: Set<string | null>;
   private readonly undoneOrigins: Set<string>;
+  /** The imports from before this restore, whose readings can have a wrong UTC offset. */
+  private readonly importedOrigins: Set<string>;
 
   constructor(
     private readonly repository: Repository,
     private readonly index: EntryIndex,
   ) {
-    const { deletedIds } = repository.openDocument(IMPORTS_DOCUMENT).getState();
+    const { items, deletedIds } = repository.openDocument(IMPORTS_DOCUMENT).getState();
     this.undoneImportIds = new Set(deletedIds);
     this.undoneOrigins = new Set(deletedIds.map(getImportOrigin));
+    this.importedOrigins = new Set(items.map(({ id }) => getImportOrigin(id)));
   }
 
   planDay(day: BackupDay): DayMerge {
     const { entriesById, removedIds } = this.index;
-    const readings = decodeReadingRuns(
-      day.readings.filter(({ origin }) => !this.undoneOrigins.has(origin)),
-    );
     return {
-      newReadings: this.repository.readings.filterNewReadings(readings),
+      newReadings: this.planReadings(day),
       newEntries: day.entries.filter(
         ({ id, importId }) =>
           !entriesById.has(id) && !removedIds.has(id) && !this.undoneImportIds.has(importId),
@@ -72,5 +73,15 @@ export class DiaryMerge {
     const { entries } = this.repository;
     const unknownTombstones = tombstones.filter((tombstone) => !entries.isKnown(tombstone));
     entries.applyChanges({ tombstones: unknownTombstones }, SILENT_WRITE);
+  }
+
+  private planReadings(day: BackupDay): SensorReading[] {
+    const runs = day.readings.filter(({ origin }) => !this.undoneOrigins.has(origin));
+    const newReadings = this.repository.readings.filterNewReadings(decodeReadingRuns(runs));
+    if (this.importedOrigins.size === 0) return newReadings;
+    const importedReadings = listNearbyReadings(this.repository, newReadings).filter(({ origin }) =>
+      this.importedOrigins.has(origin),
+    );
+    return removeZoneShiftedReadings(newReadings, importedReadings);
   }
 }

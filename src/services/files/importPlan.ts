@@ -7,8 +7,6 @@ import {
   sumCounts,
 } from '@/domain/imports';
 import { ReadingSet, type SensorReading } from '@/domain/readings';
-import { groupItems } from '@/domain/statistics/aggregates';
-import { getLocalMs } from '@/domain/time';
 import type { GlucoseUnit } from '@/domain/units';
 import type { ParsedFile, SkippedRows } from '@/formats/import/parsedFile';
 import type { ReportProgress } from '@/formats/text/textChunks';
@@ -17,6 +15,7 @@ import type { Repository } from '@/storage/repository';
 import { buildEntryIndex, type EntryIndex, sortDays } from './diaryScan';
 import { createImportedEntryId, getContentKey, hashText } from './importKeys';
 import { runSteps, scaleProgress } from './longTask';
+import { listNearbyReadings, removeZoneShiftedReadings } from './zoneShiftedReadings';
 
 /** What an import will add, and what it leaves out. */
 export interface ImportPlan {
@@ -59,37 +58,6 @@ function removeRepeatedUploads(readings: readonly SensorReading[]): readonly Sen
   });
 }
 
-/** `reading` at its wall-clock time, so that the duplicate rule ignores its time zone. */
-function convertToWallClock(reading: SensorReading): SensorReading {
-  return { ...reading, timeMs: getLocalMs(reading), offsetMinutes: 0 };
-}
-
-/**
- * Removes the readings that are stored with the same wall-clock time and another UTC offset: the
- * sensor delivered them during travel, or an earlier import ran in another time zone.
- */
-function removeZoneShiftedReadings(
-  repository: Repository,
-  dayIndex: number,
-  readings: SensorReading[],
-): SensorReading[] {
-  if (readings.length === 0) return readings;
-  const storedReadings = [dayIndex - 1, dayIndex, dayIndex + 1].flatMap((nearbyDayIndex) => {
-    const day = repository.readings.readUtcDay(nearbyDayIndex);
-    return [...day.readings, ...day.deletedReadings];
-  });
-  if (storedReadings.length === 0) return readings;
-
-  const readingsByOffset = groupItems(readings, ({ offsetMinutes }) => offsetMinutes);
-  return [...readingsByOffset].flatMap(([offsetMinutes, offsetReadings]) => {
-    const shiftedReadings = new ReadingSet();
-    for (const stored of storedReadings) {
-      if (stored.offsetMinutes !== offsetMinutes) shiftedReadings.add(convertToWallClock(stored));
-    }
-    return offsetReadings.filter((reading) => !shiftedReadings.has(convertToWallClock(reading)));
-  });
-}
-
 function planReadings(
   repository: Repository,
   file: ParsedFile,
@@ -109,7 +77,8 @@ function planReadings(
   );
   const newReadings = repository.readings.filterNewReadings(readings);
   const hasLocalTimes = file.format === 'clarity' || file.format === 'libreview';
-  return hasLocalTimes ? removeZoneShiftedReadings(repository, dayIndex, newReadings) : newReadings;
+  if (!hasLocalTimes) return newReadings;
+  return removeZoneShiftedReadings(newReadings, listNearbyReadings(repository, newReadings));
 }
 
 /** `usedIds` collects the ids of the whole file. */
