@@ -15,7 +15,7 @@ export function FoodsScreen() {
   const formatter = useFormatter();
   const foods = useServiceState(useServices().foods.items);
   const addFood = () => navigation.navigate('FoodForm', {});
-  const formatGrams = (amountG: number) => `${formatter.formatNumber(amountG, 1)} g`;
+  const formatGrams = (amountG: number) => `${formatter.formatNumber(amountG, 1)}\u00A0g`;
 
   if (foods.length === 0) {
     return (

@@ -30,7 +30,7 @@ export function TreatedCard({ treatment, onLogAnother }: TreatedCardProps) {
   const confirmDeletion = useDeleteEntry();
   const summary = `${summarizeEntry(treatment, formatter)} at ${formatter.formatTime(treatment)}`;
   const usualAmountText = lowTreatment
-    ? ` ${formatter.formatNumber(lowTreatment.carbsG, 1)} g`
+    ? ` ${formatter.formatNumber(lowTreatment.carbsG, 1)}\u00A0g`
     : '';
 
   async function undoTreatment() {
