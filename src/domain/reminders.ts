@@ -85,6 +85,14 @@ export interface Occurrence {
 /** How early a reading without a matching tag, or an entry on the evening before, still counts. */
 const EARLY_TOLERANCE_MS = HOUR_MS;
 
+/** How early a reading with the reminder's tag counts. The meal tags recur within a day. */
+const TAG_TOLERANCE_MS: Record<GlucoseContext, number> = {
+  fasting: DAY_MS,
+  bedtime: DAY_MS,
+  beforeMeal: 2 * HOUR_MS,
+  afterMeal: 2 * HOUR_MS,
+};
+
 export function listOccurrences(
   reminders: readonly Reminder[],
   firstDayIndex: number,
@@ -103,7 +111,8 @@ export function listOccurrences(
 }
 
 function canComplete(entry: Entry, { reminder, dayIndex, timeMs }: Occurrence): boolean {
-  const isTimely = timeMs - entry.timeMs <= EARLY_TOLERANCE_MS;
+  const leadMs = timeMs - entry.timeMs;
+  const isTimely = leadMs <= EARLY_TOLERANCE_MS;
   if (dayIndex > getLocalDayIndex(entry) && !isTimely) return false;
   switch (entry.type) {
     case 'insulin':
@@ -112,10 +121,10 @@ function canComplete(entry: Entry, { reminder, dayIndex, timeMs }: Occurrence): 
       return reminder.kind === 'medication' && entry.medicationId === reminder.medicationId;
     case 'glucose':
       // A reading at midnight says nothing about 03:00, so it does not replace that check.
-      return (
-        reminder.kind === 'glucose' &&
-        (isTimely || (entry.context !== null && entry.context === reminder.context))
-      );
+      if (reminder.kind !== 'glucose') return false;
+      return entry.context !== null && entry.context === reminder.context
+        ? leadMs <= TAG_TOLERANCE_MS[entry.context]
+        : isTimely;
     default:
       return false;
   }

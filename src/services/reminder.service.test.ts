@@ -87,6 +87,11 @@ describe('daily reminders', () => {
       buildReminder(22, { kind: 'glucose' }),
       buildEntry('glucose'),
     ],
+    [
+      'a reading before an earlier meal',
+      buildReminder(22, { kind: 'glucose', context: 'beforeMeal' }),
+      buildEntry('glucose', { context: 'beforeMeal' }),
+    ],
   ])('is not cancelled by %s', async (_, reminder, entry) => {
     const { logEntry, listScheduledTimes } = await startReminders([reminder]);
     logEntry(entry);
@@ -104,6 +109,11 @@ describe('daily reminders', () => {
       'a reading with its tag',
       buildReminder(14, { kind: 'glucose', context: 'afterMeal' }),
       buildEntry('glucose', { context: 'afterMeal' }),
+    ],
+    [
+      'a fasting reading hours earlier',
+      buildReminder(16, { kind: 'glucose', context: 'fasting' }),
+      buildEntry('glucose', { context: 'fasting' }),
     ],
   ])('is cancelled by %s', async (_, reminder, entry) => {
     const { logEntry, listScheduledTimes } = await startReminders([reminder]);
