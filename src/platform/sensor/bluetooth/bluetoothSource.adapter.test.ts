@@ -312,6 +312,26 @@ describe('connection', () => {
     expect(foregroundService.startService).not.toHaveBeenCalled();
   });
 
+  it('starts no foreground service from the background', async () => {
+    const { appState, connectSensor, foregroundService } = await setUp('android');
+    appState.setState('background');
+
+    await connectSensor();
+
+    expect(foregroundService.startService).not.toHaveBeenCalled();
+  });
+
+  it('starts the foreground service when the app opens after a background launch', async () => {
+    const { appState, clock, connectSensor, foregroundService } = await setUp('android');
+    appState.setState('background');
+    await connectSensor();
+
+    appState.setState('active');
+    await clock.yieldToEventLoop();
+
+    expect(foregroundService.startService).toHaveBeenCalledTimes(1);
+  });
+
   it('runs the foreground service and the connection until the source is removed', async () => {
     const { services, connectSensor, foregroundService, manager, clock } = await setUp('android');
     await connectSensor();

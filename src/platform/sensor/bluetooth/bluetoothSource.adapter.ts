@@ -212,9 +212,13 @@ export class BluetoothSensorSource extends BaseSensorSource {
     await BleManager.disconnect(this.options.sensor.deviceId).catch(() => undefined);
   }
 
-  /** Repeated on each sync, because a start from the background can be refused. */
+  /**
+   * Only in the foreground. When the background task has launched the app, Expo destroys the
+   * JavaScript runtime after the task, and the service's notification would outlive the connection.
+   */
   private async startForegroundService(): Promise<void> {
-    const { foregroundService, logError, sensor } = this.options;
+    const { appState, foregroundService, logError, sensor } = this.options;
+    if (appState.getState() === 'background') return;
     try {
       // Android 14 terminates an app that starts this service type without the permission.
       if (foregroundService && (await hasConnectPermission()) && !this.isStopped()) {
