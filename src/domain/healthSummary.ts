@@ -14,6 +14,8 @@ export type MetricStatus = MetricState<unknown>['status'];
 export type HealthSummary = Record<TotalMetric, MetricState<number>> & {
   dayIndex: number;
   heartRate: MetricState<HeartRateSummary>;
+  /** The store's own total, which is read only when it has no resting energy. */
+  recordedEnergyKcal: number | null;
 };
 
 export type ImportStatuses = Partial<Record<ImportMetric, MetricStatus>>;
@@ -30,8 +32,10 @@ export function isAccessNeeded(status: MetricStatus | undefined): boolean {
 export function calculateTotalEnergy({
   activeEnergy,
   restingEnergy,
+  recordedEnergyKcal,
 }: HealthSummary): MetricState<number> {
   if (activeEnergy.status === 'off' || restingEnergy.status === 'off') return { status: 'off' };
+  if (recordedEnergyKcal !== null) return { status: 'ok', value: Math.round(recordedEnergyKcal) };
   if (restingEnergy.status !== 'ok') return restingEnergy;
   if (activeEnergy.status !== 'ok') return activeEnergy;
   // Active energy alone is not a total, whereas a day can start without any activity.

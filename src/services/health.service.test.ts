@@ -30,6 +30,17 @@ async function startHealth(fakes = createFakeAdapters()) {
 const flushPromises = () => new Promise(setImmediate);
 
 describe('summary', () => {
+  it.each([
+    [null, 1850],
+    [1600, null],
+  ])('with resting energy %s, has the recorded total %s', async (restingEnergy, expectedKcal) => {
+    const { health, store } = await startHealth();
+    store.totals.restingEnergy = restingEnergy;
+    store.recordedEnergyKcal = 1850;
+    await health.refresh();
+    expect(health.summary.getState().recordedEnergyKcal).toBe(expectedKcal);
+  });
+
   it('denies only the refused metric', async () => {
     const { health, store } = await startHealth();
     store.deniedReads.add('steps');

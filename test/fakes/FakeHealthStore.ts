@@ -47,6 +47,7 @@ export class FakeHealthStore implements HealthStore {
     activeEnergy: 400,
     restingEnergy: 1600,
   };
+  recordedEnergyKcal: number | null = null;
   heartRate: HeartRateSummary | null = { averageBpm: 72, minimumBpm: 54, maximumBpm: 128 };
   /** Scales the totals of one day, and its average heart rate by a fifth as much. */
   getDayFactor: (range: TimeRange) => number = () => 1;
@@ -128,6 +129,10 @@ export class FakeHealthStore implements HealthStore {
   async readTotal(metric: TotalMetric, range: TimeRange) {
     const total = this.totals[metric];
     return this.respondToRead(metric, total && Math.round(total * this.getDayFactor(range)), null);
+  }
+
+  async readRecordedEnergy() {
+    return this.respondToRead('restingEnergy', this.recordedEnergyKcal, null);
   }
 
   async readHeartRateSummary(range: TimeRange) {

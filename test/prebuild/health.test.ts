@@ -37,6 +37,7 @@ describe('Android', () => {
       'READ_HEALTH_DATA_IN_BACKGROUND',
       'READ_HEART_RATE',
       'READ_STEPS',
+      'READ_TOTAL_CALORIES_BURNED',
       'READ_WEIGHT',
       'WRITE_BLOOD_GLUCOSE',
       'WRITE_BLOOD_PRESSURE',

@@ -2,6 +2,7 @@ import { Linking } from 'react-native';
 import * as HealthConnect from 'react-native-health-connect';
 
 import { createGlucoseValue } from '@/domain/glucose';
+import { HOUR_MS } from '@/domain/time';
 import { convertMgdlToMmol } from '@/domain/units';
 
 import { HealthConnectStore } from './healthConnect.adapter';
@@ -83,14 +84,28 @@ function mockRecordPage<Type extends HealthConnect.RecordType>(
   jest.mocked(HealthConnect.readRecords<Type>).mockResolvedValueOnce(page);
 }
 
+function buildEnergy(inKilocalories: number) {
+  return { inKilocalories, inCalories: inKilocalories * 1000, inJoules: 0, inKilojoules: 0 };
+}
+
 function mockBasalAggregate(inKilocalories: number) {
-  const energy = {
-    inKilocalories,
-    inCalories: inKilocalories * 1000,
-    inJoules: 0,
-    inKilojoules: 0,
-  };
-  mockAggregate<'BasalMetabolicRate'>({ BASAL_CALORIES_TOTAL: energy, dataOrigins: [] });
+  mockAggregate<'BasalMetabolicRate'>({
+    BASAL_CALORIES_TOTAL: buildEnergy(inKilocalories),
+    dataOrigins: [],
+  });
+}
+
+/** Each interval is a start and an end, in hours from the start of `RANGE`. */
+function mockTotalEnergyRecords(intervals: [number, number][]) {
+  const formatTime = (hours: number) => new Date(RANGE.startMs + hours * HOUR_MS).toISOString();
+  mockRecordPage<'TotalCaloriesBurned'>({
+    records: intervals.map(([startHours, endHours]) => ({
+      startTime: formatTime(startHours),
+      endTime: formatTime(endHours),
+      energy: buildEnergy(100),
+    })),
+  });
+  mockAggregate<'TotalCaloriesBurned'>({ ENERGY_TOTAL: buildEnergy(600), dataOrigins: ['watch'] });
 }
 
 function mockBasalRecord() {
@@ -170,6 +185,23 @@ describe('aggregates', () => {
   ])('reads 0 steps with the origins %j as %s', async (dataOrigins, value) => {
     mockAggregate<'Steps'>({ COUNT_TOTAL: 0, dataOrigins });
     expect(await store.readTotal('steps', RANGE)).toEqual({ status: 'ok', value });
+  });
+
+  it('aggregates total energy up to the first gap in its records', async () => {
+    mockTotalEnergyRecords([
+      [-1, 4],
+      [4, 8],
+      [10, 11],
+    ]);
+    expect(await store.readRecordedEnergy(RANGE)).toEqual({ status: 'ok', value: 600 });
+    expect(library.aggregateRecord.mock.calls).toMatchObject([
+      [{ timeRangeFilter: { endTime: TIME } }],
+    ]);
+  });
+
+  it('returns no total energy when only a workout is recorded', async () => {
+    mockTotalEnergyRecords([[10, 11]]);
+    expect(await store.readRecordedEnergy(RANGE)).toEqual({ status: 'ok', value: null });
   });
 
   it('converts exercise seconds to minutes', async () => {

@@ -11,7 +11,11 @@ import type {
 import type { ErrorLogger, Unsubscribe } from '@/domain/state';
 import type { TimeRange } from '@/domain/time';
 
-import { aggregateHeartRate, aggregateTotal } from './healthConnectAggregates.adapter';
+import {
+  aggregateHeartRate,
+  aggregateRecordedEnergy,
+  aggregateTotal,
+} from './healthConnectAggregates.adapter';
 import {
   deleteRecord,
   hasErrorCode,
@@ -39,6 +43,14 @@ const SOURCE_APP_NAMES: [packagePrefix: string, name: string][] = [
   ['tk.glucodata', 'Juggluco'],
   ['de.michelinside.glucodatahandler', 'GlucoDataHandler'],
 ];
+
+type PermissionRequest = Parameters<typeof HealthConnect.requestPermission>[0];
+
+/** Requested together with a metric, which is readable without them. */
+const EXTRA_READ_PERMISSIONS: Partial<Record<ReadMetric, PermissionRequest>> = {
+  glucose: [{ accessType: 'read', recordType: 'BackgroundAccessPermission' }],
+  restingEnergy: [{ accessType: 'read', recordType: 'TotalCaloriesBurned' }],
+};
 
 function listPermissions(
   accessType: 'read' | 'write',
@@ -81,12 +93,10 @@ export class HealthConnectStore implements HealthStore {
   }
 
   requestReadAccess(metrics: readonly ReadMetric[]) {
-    const backgroundPermissions: HealthConnect.BackgroundAccessPermission[] = metrics.includes(
-      'glucose',
-    )
-      ? [{ accessType: 'read', recordType: 'BackgroundAccessPermission' }]
-      : [];
-    return this.requestPermissions([...listPermissions('read', metrics), ...backgroundPermissions]);
+    return this.requestPermissions([
+      ...listPermissions('read', metrics),
+      ...metrics.flatMap((metric) => EXTRA_READ_PERMISSIONS[metric] ?? []),
+    ]);
   }
 
   requestWriteAccess(metrics: readonly WriteMetric[]) {
@@ -103,6 +113,10 @@ export class HealthConnectStore implements HealthStore {
 
   readTotal(metric: TotalMetric, range: TimeRange) {
     return this.runQuery(metric, () => aggregateTotal(metric, range));
+  }
+
+  readRecordedEnergy(range: TimeRange) {
+    return this.runOperation(() => aggregateRecordedEnergy(range));
   }
 
   readHeartRateSummary(range: TimeRange) {
@@ -152,7 +166,7 @@ export class HealthConnectStore implements HealthStore {
     return () => subscription.remove();
   }
 
-  private requestPermissions(permissions: Parameters<typeof HealthConnect.requestPermission>[0]) {
+  private requestPermissions(permissions: PermissionRequest) {
     return this.runOperation(async () => {
       // An empty request throws in a coroutine that the library does not guard.
       if (permissions.length > 0) await HealthConnect.requestPermission(permissions);

@@ -1,9 +1,12 @@
 import { aggregateRecord, readRecords } from 'react-native-health-connect';
 
 import type { HeartRateSummary, TotalMetric } from '@/domain/health';
-import type { TimeRange } from '@/domain/time';
+import { DAY_MS, MINUTE_MS, type TimeRange } from '@/domain/time';
 
-import { createTimeRangeFilter } from './healthConnectRecords.adapter';
+import { createTimeRangeFilter, readAllRecords } from './healthConnectRecords.adapter';
+
+/** Some apps end a record just before the next one starts. */
+const MAX_RECORD_GAP_MS = MINUTE_MS;
 
 /** The library reports a missing aggregate as 0, without origins. */
 function getRecordedValue(
@@ -37,6 +40,33 @@ async function aggregateRestingEnergy(range: TimeRange): Promise<number | null> 
     timeRangeFilter: createTimeRangeFilter(recordedRange),
   });
   return getRecordedValue(result.BASAL_CALORIES_TOTAL.inKilocalories, result);
+}
+
+/** The end of the total-energy records that cover `range` from its start without a gap. */
+async function findRecordedEnergyEndMs(range: TimeRange): Promise<number> {
+  // The filter applies to a record's start, which for the first one can be on the day before.
+  const records = await readAllRecords('TotalCaloriesBurned', {
+    timeRangeFilter: createTimeRangeFilter({ ...range, startMs: range.startMs - DAY_MS }),
+    ascendingOrder: true,
+  });
+  let endMs = range.startMs;
+  for (const { startTime, endTime } of records) {
+    if (Date.parse(startTime) > endMs + MAX_RECORD_GAP_MS) break;
+    endMs = Math.max(endMs, Date.parse(endTime));
+  }
+  return Math.min(endMs, range.endMs);
+}
+
+// Android fills each gap between records with the default person's resting energy, and some apps
+// record workouts only.
+export async function aggregateRecordedEnergy(range: TimeRange): Promise<number | null> {
+  const endMs = await findRecordedEnergyEndMs(range);
+  if (endMs <= range.startMs) return null;
+  const result = await aggregateRecord({
+    recordType: 'TotalCaloriesBurned',
+    timeRangeFilter: createTimeRangeFilter({ ...range, endMs }),
+  });
+  return getRecordedValue(result.ENERGY_TOTAL.inKilocalories, result);
 }
 
 export async function aggregateTotal(

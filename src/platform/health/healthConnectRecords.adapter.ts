@@ -56,11 +56,11 @@ function isOwnRecord({ metadata }: AnyRecord): boolean {
   return metadata?.clientRecordId?.startsWith(OWN_SAMPLE_PREFIX) ?? false;
 }
 
-async function readAllRecords(
-  recordType: HealthConnect.RecordType,
+export async function readAllRecords<Type extends HealthConnect.RecordType>(
+  recordType: Type,
   options: HealthConnect.ReadRecordsOptions,
 ) {
-  const records: AnyRecord[] = [];
+  const records: HealthConnect.RecordResult<Type>[] = [];
   let pageToken: string | undefined;
   do {
     const page = await HealthConnect.readRecords(recordType, { ...options, pageToken });

@@ -143,6 +143,11 @@ export class HealthKitStore implements HealthStore {
     });
   }
 
+  async readRecordedEnergy(): Promise<HealthResult<null>> {
+    // HealthKit has no total energy type.
+    return { status: 'ok', value: null };
+  }
+
   readHeartRateSummary(range: TimeRange) {
     return runQuery('heartRate', async () => {
       const { averageQuantity, minimumQuantity, maximumQuantity } =

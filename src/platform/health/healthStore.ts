@@ -56,6 +56,11 @@ export interface HealthStore {
   getWriteAccess(metric: WriteMetric): Promise<HealthResult<HealthAccess>>;
   /** A count, minutes or kcal; null when no source recorded anything in `range`. */
   readTotal(metric: TotalMetric, range: TimeRange): Promise<HealthResult<number | null>>;
+  /**
+   * The kcal that apps recorded as a total, without its resting and active parts. Only Health
+   * Connect has such records; access is requested together with `restingEnergy`.
+   */
+  readRecordedEnergy(range: TimeRange): Promise<HealthResult<number | null>>;
   readHeartRateSummary(range: TimeRange): Promise<HealthResult<HeartRateSummary | null>>;
   readSamples<Metric extends SampleMetric>(
     metric: Metric,

@@ -18,6 +18,7 @@ function findCard(id: HealthCardId, overrides: Partial<HealthSummary>, entries: 
     activeEnergy: OFF,
     restingEnergy: OFF,
     heartRate: OFF,
+    recordedEnergyKcal: null,
     ...overrides,
   };
   const formatter = new Formatter(BRITISH_LOCALE, DEFAULT_PROFILE_SETTINGS);
@@ -30,6 +31,15 @@ it('adds the rounded energies, so that the figures on screen add up', () => {
     activeEnergy: buildValue(400.4),
   });
   expect(card?.figure).toMatchObject({ value: '2,000', caption: '400 kcal active' });
+});
+
+it('shows the recorded total of a store without resting energy', () => {
+  const card = findCard('totalEnergy', {
+    restingEnergy: buildValue(null),
+    activeEnergy: buildValue(null),
+    recordedEnergyKcal: 1850,
+  });
+  expect(card?.figure).toMatchObject({ value: '1,850', caption: 'So far today' });
 });
 
 it('shows no total when only active energy is recorded', () => {

@@ -44,10 +44,10 @@ function describeTotalEnergy(summary: HealthSummary, formatter: Formatter): Heal
   const total = calculateTotalEnergy(summary);
   const totalKcal = getMetricValue(total);
   const activeKcal = getMetricValue(summary.activeEnergy);
+  const noActiveCaption =
+    summary.recordedEnergyKcal === null ? 'No active energy yet' : 'So far today';
   const caption =
-    activeKcal === null
-      ? 'No active energy yet'
-      : `${formatter.formatNumber(activeKcal)} kcal active`;
+    activeKcal === null ? noActiveCaption : `${formatter.formatNumber(activeKcal)} kcal active`;
   const card = { id: 'totalEnergy', label: 'Total Energy', status: total.status } as const;
   if (totalKcal !== null) {
     return { ...card, figure: { value: formatter.formatNumber(totalKcal), unit: 'kcal', caption } };

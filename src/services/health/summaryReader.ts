@@ -29,6 +29,7 @@ export class SummaryReader {
         activeEnergy: OFF,
         restingEnergy: OFF,
         heartRate: OFF,
+        recordedEnergyKcal: null,
       },
       context.adapters.logError,
     );
@@ -55,6 +56,8 @@ export class SummaryReader {
         healthStore.readHeartRateSummary(range),
       ),
     ]);
+    const lacksRestingEnergy = restingEnergy.status === 'ok' && restingEnergy.value === null;
+    const recordedEnergyKcal = lacksRestingEnergy ? await this.readRecordedEnergy(today) : null;
     this.state.setState({
       dayIndex,
       steps,
@@ -62,7 +65,15 @@ export class SummaryReader {
       activeEnergy,
       restingEnergy,
       heartRate,
+      recordedEnergyKcal,
     });
+  }
+
+  private async readRecordedEnergy(today: TimeRange): Promise<number | null> {
+    const { healthStore, logError } = this.context.adapters;
+    const result = await healthStore.readRecordedEnergy(today);
+    if (result.status === 'failed') logError('read health total energy', result.error);
+    return result.status === 'ok' ? result.value : null;
   }
 
   /** Replaces the figures of another day, and each metric that has just been switched on. */
@@ -73,6 +84,7 @@ export class SummaryReader {
       if (!this.isMetricEnabled(metric)) summary[metric] = OFF;
       else if (isOutdated) summary[metric] = { status: 'loading' };
     }
+    if (summary.dayIndex !== dayIndex) summary.recordedEnergyKcal = null;
     this.state.setState({ ...summary, dayIndex });
     return summary;
   }
