@@ -49,6 +49,10 @@ export class FakeSensorSources implements SensorSources {
     });
   }
 
+  getPackageName() {
+    return 'app.evenday.preview';
+  }
+
   async openAppSettings() {
     this.settingsOpenCount++;
   }

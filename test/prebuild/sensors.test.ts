@@ -40,6 +40,7 @@ describe('iOS', () => {
 
 describe('Android', () => {
   const manifest = readXml('android/app/src/main/AndroidManifest.xml');
+  const moduleManifest = readXml('modules/glucose-broadcast/android/src/main/AndroidManifest.xml');
 
   it.each([
     'BLUETOOTH_CONNECT',
@@ -95,10 +96,10 @@ describe('Android', () => {
     'com.eveningoutpost.dexdrip.permissions.RECEIVE_BG_ESTIMATE',
     'glucodata.Minute',
   ])('merges %s from the manifest of the broadcast module', (name) => {
-    const moduleManifest = readXml(
-      'modules/glucose-broadcast/android/src/main/AndroidManifest.xml',
-    );
-
     expect(findTag(moduleManifest, name)).toBeDefined();
+  });
+
+  it('enables the receiver on installation, so that Juggluco lists the app', () => {
+    expect(moduleManifest).not.toContain('android:enabled="false"');
   });
 });

@@ -6,7 +6,7 @@ import { createForegroundService } from '../notifications/foregroundService.adap
 import { BluetoothCentral } from './bluetooth/bluetoothCentral.adapter';
 import { BluetoothSensorSource } from './bluetooth/bluetoothSource.adapter';
 import { CompanionSensorSource } from './companion/companionSource';
-import { registerGlucoseBroadcasts } from './companion/glucoseBroadcasts.adapter';
+import { getPackageName, registerGlucoseBroadcasts } from './companion/glucoseBroadcasts.adapter';
 import type { SensorSources } from './sensorSources';
 
 /** xDrip+ and Juggluco both serve on this loopback port. */
@@ -37,6 +37,7 @@ export function createNativeSensorSources(core: CoreAdapters): SensorSources {
       });
     },
     scanForSensors: (onFound, signal) => central.scanForSensors(onFound, signal),
+    getPackageName,
     openAppSettings: () => Linking.openSettings(),
   };
 }

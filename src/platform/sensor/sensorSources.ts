@@ -15,5 +15,7 @@ export interface SensorSources {
     onFound: (sensor: BluetoothSelection) => void,
     signal: AbortSignal,
   ): Promise<ScanResult>;
+  /** Android only: the destination that xDrip+ and Juggluco need for their broadcast. */
+  getPackageName(): string;
   openAppSettings(): Promise<void>;
 }

@@ -10,10 +10,10 @@ import { getSourceTitle, listSetupSteps } from './sourceGuides';
 
 export function SourceSetupScreen() {
   const { kind } = useRouteParams<'SourceSetup'>();
-  const { operatingSystem } = useServices().adapters;
+  const { adapters } = useServices();
   return (
-    <Screen title={getSourceTitle(kind, operatingSystem)}>
-      <SetupSteps steps={listSetupSteps(kind, operatingSystem)} />
+    <Screen title={getSourceTitle(kind, adapters.operatingSystem)}>
+      <SetupSteps steps={listSetupSteps(kind, adapters)} />
       {kind === 'bluetooth' && <BluetoothSetup />}
       {kind === 'health' && <HealthSetup />}
       {(kind === 'xdrip' || kind === 'juggluco') && <CompanionSetup app={kind} />}

@@ -69,7 +69,10 @@ export function getSourceDescription(kind: SourceKind): string {
 const BATTERY_STEP =
   'In your phone’s settings, set Evenday’s battery use to Unrestricted, so that it keeps running overnight.';
 
-export function listSetupSteps(kind: SourceKind, operatingSystem: OperatingSystem): string[] {
+export function listSetupSteps(
+  kind: SourceKind,
+  { operatingSystem, sensorSources }: PlatformAdapters,
+): string[] {
   switch (kind) {
     case 'bluetooth':
       return [
@@ -78,17 +81,19 @@ export function listSetupSteps(kind: SourceKind, operatingSystem: OperatingSyste
         operatingSystem === 'ios'
           ? 'Leave Evenday in the background. Swiping it away stops readings and alerts.'
           : BATTERY_STEP,
+        'After your phone restarts, open Evenday once to reconnect.',
       ];
     case 'xdrip':
       return [
         'In xDrip+, open Settings, then Inter-app settings, and turn on xDrip Web Service.',
-        'On the same page, turn on Broadcast locally. Under Identify receiver, add app.evenday.diary.',
+        'On the same page, turn on Broadcast locally and Compatible Broadcast.',
+        `Enter ${sensorSources.getPackageName()} under Identify receiver. If another app is listed, keep it and put a space between them.`,
         BATTERY_STEP,
       ];
     case 'juggluco':
       return [
         'In Juggluco, open Settings, then Exchange data, then Web server, and tick Active.',
-        'Under Exchange data, turn on Glucodata broadcast and select app.evenday.diary.',
+        `Under Exchange data, tick Glucodata broadcast, select ${sensorSources.getPackageName()} and save.`,
         BATTERY_STEP,
       ];
     case 'health':

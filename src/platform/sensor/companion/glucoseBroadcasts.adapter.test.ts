@@ -7,7 +7,10 @@ import {
   registerGlucoseBroadcasts,
 } from './glucoseBroadcasts.adapter';
 
-const mockModule = { setReceiverEnabled: jest.fn() } satisfies GlucoseBroadcastModule;
+const mockModule = {
+  getPackageName: jest.fn(),
+  setTaskEnabled: jest.fn(),
+} satisfies GlucoseBroadcastModule;
 
 jest.mock('expo', () => ({ requireNativeModule: () => mockModule }));
 jest.mock('react-native', () => ({ AppRegistry: { registerHeadlessTask: jest.fn() } }));
@@ -45,12 +48,12 @@ describe('registerGlucoseBroadcasts', () => {
     await expect(task).resolves.toBeUndefined();
   });
 
-  it('enables the receiver only while a listener is subscribed', () => {
+  it('enables the task only while a listener is subscribed', () => {
     const { subscribeToBroadcasts } = setUp();
 
     const unsubscribe = subscribeToBroadcasts(async () => {});
     unsubscribe();
 
-    expect(mockModule.setReceiverEnabled.mock.calls).toEqual([[true], [false]]);
+    expect(mockModule.setTaskEnabled.mock.calls).toEqual([[true], [false]]);
   });
 });

@@ -11,8 +11,17 @@ import type { BroadcastListener } from './companionSource';
 const HEADLESS_TASK_KEY = 'GlucoseBroadcast';
 
 export interface GlucoseBroadcastModule {
-  /** The setting persists, so a disabled receiver never launches the app. */
-  setReceiverEnabled(isEnabled: boolean): void;
+  getPackageName(): string;
+  /** The setting persists. While it is false, a broadcast does not start JavaScript. */
+  setTaskEnabled(isEnabled: boolean): void;
+}
+
+const requireBroadcastModule = () =>
+  requireNativeModule<GlucoseBroadcastModule>('GlucoseBroadcast');
+
+/** Android only. */
+export function getPackageName(): string {
+  return requireBroadcastModule().getPackageName();
 }
 
 /**
@@ -22,7 +31,7 @@ export interface GlucoseBroadcastModule {
 export function registerGlucoseBroadcasts(
   core: CoreAdapters,
 ): (listener: BroadcastListener) => Unsubscribe {
-  const nativeModule = requireNativeModule<GlucoseBroadcastModule>('GlucoseBroadcast');
+  const nativeModule = requireBroadcastModule();
   const broadcasts = new ReplayEmitter<number | null>(core);
   AppRegistry.registerHeadlessTask(
     HEADLESS_TASK_KEY,
@@ -31,11 +40,11 @@ export function registerGlucoseBroadcasts(
         broadcasts.emitEvent(readingTimeMs ?? null),
   );
   return (listener) => {
-    nativeModule.setReceiverEnabled(true);
+    nativeModule.setTaskEnabled(true);
     const unsubscribe = broadcasts.subscribe(listener);
     return () => {
       unsubscribe();
-      nativeModule.setReceiverEnabled(false);
+      nativeModule.setTaskEnabled(false);
     };
   };
 }

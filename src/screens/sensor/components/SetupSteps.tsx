@@ -17,7 +17,9 @@ export function SetupSteps({ steps }: { steps: readonly string[] }) {
               {index + 1}
             </Text>
           </View>
-          <Text className={isLargeText ? 'w-full' : 'min-w-0 flex-1 pt-0.5'}>{step}</Text>
+          <Text selectable className={isLargeText ? 'w-full' : 'min-w-0 flex-1 pt-0.5'}>
+            {step}
+          </Text>
         </View>
       ))}
     </Card>
