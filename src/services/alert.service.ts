@@ -38,6 +38,8 @@ const DELIVERY_TIMEOUT_MS = 10 * SECOND_MS;
 export class AlertService implements ServiceLifecycle {
   /** Null until the first check. `denied` includes an alert channel that the user turned off. */
   readonly permission: WritableState<NotificationPermission | null>;
+  /** False when Android may deliver the no-readings alert and the reminders late. */
+  readonly canScheduleExactAlarms: WritableState<boolean>;
   /** Newest first. The throttle is derived from it, and so holds across restarts. */
   readonly history: ReadableState<AlertRecord[]>;
   readonly snoozes: ReadableState<Snoozes>;
@@ -50,6 +52,7 @@ export class AlertService implements ServiceLifecycle {
   constructor(private readonly context: ServiceContext) {
     const { adapters, repository } = context;
     this.permission = new WritableState<NotificationPermission | null>(null, adapters.logError);
+    this.canScheduleExactAlarms = new WritableState(true, adapters.logError);
     this.historyDocument = new BestEffortDocument(repository, ALERT_HISTORY_DOCUMENT);
     this.snoozesDocument = new BestEffortDocument(repository, ALERT_SNOOZES_DOCUMENT);
     this.history = this.historyDocument;
@@ -74,7 +77,11 @@ export class AlertService implements ServiceLifecycle {
   }
 
   async refresh(): Promise<void> {
-    await Promise.all([this.checkPermission(), this.updateNoReadingsAlert()]);
+    await Promise.all([
+      this.checkPermission(),
+      this.checkExactAlarms(),
+      this.updateNoReadingsAlert(),
+    ]);
   }
 
   async reset(): Promise<void> {
@@ -100,17 +107,24 @@ export class AlertService implements ServiceLifecycle {
     return this.context.adapters.notifications.openSystemSettings();
   }
 
+  openExactAlarmSettings(): Promise<void> {
+    return this.context.adapters.notifications.openExactAlarmSettings();
+  }
+
   /** `reading` must be the source's newest and under 15 minutes old. A repeat is harmless. */
   async evaluateReading(reading: SensorReading): Promise<void> {
     const kind = this.findDueAlert(reading);
-    await Promise.all([
-      kind && this.fireAlert(kind, reading),
-      this.updateNoReadingsAlert(reading.timeMs),
-    ]);
+    if (kind) await this.fireAlert(kind, reading);
   }
 
-  cancelNoReadingsAlert(): Promise<void> {
-    return this.noReadingsAlert.cancelAlert();
+  postponeNoReadingsAlert(lastLiveReadingMs: number): Promise<void> {
+    return this.updateNoReadingsAlert(lastLiveReadingMs);
+  }
+
+  async cancelNoReadingsAlert(): Promise<void> {
+    await this.noReadingsAlert
+      .cancelAlert()
+      .catch((error: unknown) => this.context.adapters.logError('cancel noReadings', error));
   }
 
   /** Resolves to whether the notification was delivered. Leaves history and throttle unchanged. */
@@ -207,6 +221,11 @@ export class AlertService implements ServiceLifecycle {
     const permission = appPermission === 'granted' && isChannelBlocked ? 'denied' : appPermission;
     this.permission.setState(permission);
     return permission;
+  }
+
+  private async checkExactAlarms(): Promise<void> {
+    const { notifications } = this.context.adapters;
+    this.canScheduleExactAlarms.setState(await notifications.canScheduleExactAlarms());
   }
 
   private async handleResponse({ action, data }: NotificationResponse): Promise<void> {

@@ -1,4 +1,4 @@
-import type { BluetoothSelection, SourceSelection } from '@/domain/sensor';
+import { type BluetoothSelection, isContinuousSource, type SourceSelection } from '@/domain/sensor';
 import type { Unsubscribe } from '@/domain/state';
 import { DAY_MS } from '@/domain/time';
 import type { HealthResult, HealthSourceApp } from '@/platform/health/healthStore';
@@ -54,6 +54,7 @@ export class SensorService implements ServiceLifecycle {
    */
   connectSource(selection: SourceSelection): Promise<void> {
     this.sensorState.selectSource(selection);
+    if (!isContinuousSource(selection)) void this.alerts.cancelNoReadingsAlert();
     return this.restartSource();
   }
 

@@ -16,6 +16,7 @@ export class FakeNotifications implements Notifications {
   /** What the user answers when `permission` is undetermined. */
   promptResult: NotificationPermission = 'granted';
   blockedChannels: NotificationChannel[] = [];
+  hasExactAlarmPermission = true;
   /** Every notification that reached the user, oldest first. */
   readonly delivered: TimedNotification[] = [];
   readonly scheduled = new Map<string, TimedNotification & { cancelTimer: CancelTimer }>();
@@ -40,6 +41,14 @@ export class FakeNotifications implements Notifications {
 
   async listBlockedChannels() {
     return this.blockedChannels;
+  }
+
+  async canScheduleExactAlarms() {
+    return this.hasExactAlarmPermission;
+  }
+
+  async openExactAlarmSettings() {
+    this.settingsOpenCount++;
   }
 
   async displayNotification(notification: LocalNotification): Promise<'delivered' | 'blocked'> {

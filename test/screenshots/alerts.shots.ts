@@ -35,6 +35,14 @@ defineScreenshot('alerts-blocked', TYPE_1, async (page) => {
   await openAlerts(page);
 });
 
+defineScreenshot('alerts-inexact', { ...TYPE_1, os: 'android' }, async (page) => {
+  await page.evaluate(() => {
+    window.evenday.fakes.notifications.hasExactAlarmPermission = false;
+    return window.evenday.services.alerts.refresh();
+  });
+  await openAlerts(page);
+});
+
 defineScreenshot('alerts-blocked-settings', TYPE_1, async (page) => {
   await blockNotifications(page);
   await openTab(page, 'Settings');

@@ -59,6 +59,14 @@ defineScreenshot('reminders-blocked', { scenario: 'type2' }, async (page) => {
   await addReminders(page);
 });
 
+defineScreenshot('reminders-inexact', { scenario: 'type2', os: 'android' }, async (page) => {
+  await page.evaluate(() => {
+    window.evenday.fakes.notifications.hasExactAlarmPermission = false;
+    return window.evenday.services.alerts.refresh();
+  });
+  await addReminders(page);
+});
+
 defineScreenshot('reminders-failed', { scenario: 'type2' }, async (page) => {
   await page.evaluate(() => {
     window.evenday.fakes.notifications.scheduleNotification = () =>

@@ -1,6 +1,7 @@
 import { Linking, Platform } from 'react-native';
 import notifee, {
   AndroidImportance,
+  AndroidNotificationSetting,
   AuthorizationStatus,
   type Event,
   EventType,
@@ -107,6 +108,16 @@ describe('delivery', () => {
     expect(await notifications.listBlockedChannels()).toEqual(
       Platform.select({ ios: [], android: ['urgentLow'] }),
     );
+  });
+
+  it('reports a missing exact-alarm permission on Android only', async () => {
+    const { notifications } = setUp();
+    const { DISABLED } = AndroidNotificationSetting;
+    mockNativeModule.getNotificationSettings.mockResolvedValue({
+      android: { alarm: DISABLED, fullScreenIntent: DISABLED },
+    });
+
+    expect(await notifications.canScheduleExactAlarms()).toBe(Platform.OS === 'ios');
   });
 
   it('schedules a notification with a timestamp trigger', async () => {

@@ -4,6 +4,7 @@ import notifee, {
   AndroidCategory,
   type AndroidChannel,
   AndroidImportance,
+  AndroidNotificationSetting,
   AndroidVisibility,
   AuthorizationStatus,
   type Event,
@@ -147,6 +148,16 @@ class NotifyKitNotifications implements Notifications {
   async listBlockedChannels() {
     const blockedFlags = await Promise.all(CHANNEL_IDS.map((id) => notifee.isChannelBlocked(id)));
     return CHANNEL_IDS.filter((_id, index) => blockedFlags[index]);
+  }
+
+  async canScheduleExactAlarms() {
+    if (Platform.OS === 'ios') return true;
+    const { android } = await notifee.getNotificationSettings();
+    return android.alarm !== AndroidNotificationSetting.DISABLED;
+  }
+
+  openExactAlarmSettings() {
+    return notifee.openAlarmPermissionSettings();
   }
 
   async displayNotification(notification: LocalNotification) {

@@ -29,6 +29,9 @@ export interface Notifications {
   openSystemSettings(): Promise<void>;
   /** The channels that the user turned off one by one, which only Android allows. */
   listBlockedChannels(): Promise<NotificationChannel[]>;
+  /** False when Android may deliver a scheduled notification late, as it does by default from 14. */
+  canScheduleExactAlarms(): Promise<boolean>;
+  openExactAlarmSettings(): Promise<void>;
   displayNotification(notification: LocalNotification): Promise<'delivered' | 'blocked'>;
   /** The system delivers it at `timeMs`, even if the app has been terminated. */
   scheduleNotification(notification: LocalNotification, timeMs: number): Promise<void>;

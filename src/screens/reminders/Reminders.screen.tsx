@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { Card, EmptyState, Notice, Screen, SettingsGroup, SettingsLinkRow } from '@/components';
 import { MAX_DAILY_REMINDER_COUNT, type Reminder } from '@/domain/reminders';
 import { createZonedTime, getLocalDayIndex } from '@/domain/time';
+import { ExactAlarmNotice } from '@/screens/alerts/components/ExactAlarmNotice';
 import { useServices } from '@/stores/ServicesContext';
 import { useFormatter } from '@/stores/useFormatter';
 
@@ -44,6 +45,7 @@ export function RemindersScreen() {
           action={{ label: 'Try again', onPress: () => void reminders.refresh() }}
         />
       )}
+      {enabledCount > 0 && !problem && <ExactAlarmNotice title="Reminders may be late" />}
       {dailyReminders.length === 0 ? (
         <Card>
           <EmptyState

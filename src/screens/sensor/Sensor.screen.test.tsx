@@ -150,6 +150,18 @@ describe('alerts', () => {
     expect(fakes.notifications.settingsOpenCount).toBe(1);
   });
 
+  it('offers the system settings while exact alarms are not allowed', async () => {
+    const { fakes, services } = await renderConnectedApp();
+    fakes.notifications.hasExactAlarmPermission = false;
+    await act(() => services.alerts.refresh());
+    await openTab('Settings');
+    await pressButton(/^Alerts, /);
+
+    await pressButton('Open system settings');
+
+    expect(fakes.notifications.settingsOpenCount).toBe(1);
+  });
+
   it('keeps alerts on when turning them off is cancelled', async () => {
     const { services } = await renderConnectedApp();
     await openTab('Settings');

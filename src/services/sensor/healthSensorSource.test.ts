@@ -1,8 +1,9 @@
 import { getEffectiveMmol } from '@/domain/glucose';
 import { getSourceDelayMs } from '@/domain/sensor';
-import { DAY_MS, getRecentRange, MINUTE_MS } from '@/domain/time';
+import { DAY_MS, getRecentRange, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 import { FAKE_SOURCE_APP } from '../../../test/fakes/FakeHealthStore';
+import { startTestSensor } from '../../../test/fakes/startTestSensor';
 import { startTestServices } from '../../../test/fakes/startTestServices';
 
 const SELECTION = {
@@ -46,6 +47,42 @@ describe('HealthSensorSource', () => {
     const { latestReading } = services.sensorState.progress.getState();
     expect(notifications.listDeliveredChannels()).toEqual(['low']);
     expect(getSourceDelayMs(SELECTION, latestReading)).toBeNull();
+  });
+
+  it.each([
+    ['active', ['low']],
+    ['background', []],
+  ] as const)('polls a store without an observer while %s: %j', async (state, expectedChannels) => {
+    const { appState, clock, healthStore, notifications, nowMs } = await setUp();
+    appState.setState(state);
+    await clock.yieldToEventLoop();
+    healthStore.addGlucoseSample(nowMs, 3.4);
+
+    clock.advanceTime(MINUTE_MS);
+    await clock.yieldToEventLoop();
+
+    expect(notifications.listDeliveredChannels()).toEqual(expectedChannels);
+  });
+
+  it('fires no no-readings alert while the phone is locked', async () => {
+    const { clock, healthStore, notifications, nowMs } = await setUp();
+    healthStore.addGlucoseSample(nowMs, 6);
+    await healthStore.emitGlucoseChange();
+
+    healthStore.status = 'locked';
+    clock.advanceTime(HOUR_MS);
+
+    expect(notifications.delivered).toEqual([]);
+  });
+
+  it('cancels the no-readings alert of the source that it replaces', async () => {
+    const { services, fakes } = await startTestSensor();
+    await fakes.sensorSources.emitReading(110);
+
+    await services.sensor.connectSource(SELECTION);
+    fakes.clock.advanceTime(HOUR_MS);
+
+    expect(fakes.notifications.delivered).toEqual([]);
   });
 
   it('fires no alert for a low on an earlier page than the newest sample', async () => {

@@ -9,6 +9,7 @@ import { BaseSensorSource } from '@/platform/sensor/sensorSource';
 import { HEALTH_GLUCOSE_CURSOR_DOCUMENT } from '@/storage/sensorDocuments';
 import type { StoredDocument } from '@/storage/storedDocument';
 
+import { CoalescingTask } from '../coalescingTask';
 import type { ServiceContext } from '../serviceContext';
 
 /** How far back the first import reads. */
@@ -30,7 +31,8 @@ const getExternalId = (sampleId: string) => sampleId.slice(-EXTERNAL_ID_LENGTH);
 /** Blood glucose that one selected app writes to Apple Health or Health Connect. */
 export class HealthSensorSource extends BaseSensorSource {
   private readonly cursor: StoredDocument<string | null>;
-  private unsubscribe: Unsubscribe | null = null;
+  private readonly syncTask: CoalescingTask;
+  private subscriptions: Unsubscribe[] = [];
 
   constructor(
     private readonly context: ServiceContext,
@@ -38,20 +40,34 @@ export class HealthSensorSource extends BaseSensorSource {
   ) {
     super(context.adapters.logError);
     this.cursor = context.repository.openDocument(HEALTH_GLUCOSE_CURSOR_DOCUMENT);
+    this.syncTask = new CoalescingTask(
+      () => this.importChanges(),
+      (error) => context.adapters.logError('sync health glucose', error),
+    );
   }
 
   override startListening(): void {
     super.startListening();
-    const { healthStore } = this.context.adapters;
-    this.unsubscribe = healthStore.subscribeToGlucoseChanges(() => this.syncReadings());
+    const { appState, healthStore } = this.context.adapters;
+    this.subscriptions = [
+      healthStore.subscribeToGlucoseChanges(() => this.syncReadings()),
+      // Health Connect has no observer, so the open app also polls each minute.
+      this.context.time.tickMs.subscribe(() => {
+        if (appState.getState() === 'active') void this.syncReadings();
+      }),
+    ];
   }
 
   override async stopListening(): Promise<void> {
-    this.unsubscribe?.();
+    this.subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
     await super.stopListening();
   }
 
-  async syncReadings(): Promise<void> {
+  syncReadings(): Promise<void> {
+    return this.syncTask.requestRun();
+  }
+
+  private async importChanges(): Promise<void> {
     const result = await this.readChanges();
     if (this.isStopped()) return;
     if (result.status !== 'ok') return this.reportFailure(result);

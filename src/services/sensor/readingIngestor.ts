@@ -1,6 +1,12 @@
 import { getCurrentGlucose } from '@/domain/currentGlucose';
 import { ReadingSet, type SensorReading } from '@/domain/readings';
-import { findNewestReading, isBackfillTime, isLiveTime, isPlausibleReading } from '@/domain/sensor';
+import {
+  findNewestReading,
+  isBackfillTime,
+  isContinuousSource,
+  isLiveTime,
+  isPlausibleReading,
+} from '@/domain/sensor';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import type { Trend } from '@/domain/trend';
 import type { ReadingBatch } from '@/platform/sensor/sensorSource';
@@ -56,9 +62,7 @@ export class ReadingIngestor {
     await Promise.all([
       latest &&
         isLiveTime(latest.timeMs, nowMs) &&
-        this.runOutput('alert', () =>
-          this.alerts.evaluateReading({ ...latest, trend: this.getTrend(latest) }),
-        ),
+        this.runOutput('alert', () => this.updateAlerts(latest)),
       readings.length > 0 && this.runOutput('live status', () => this.liveStatus.refresh()),
     ]);
     return { isStored };
@@ -78,6 +82,14 @@ export class ReadingIngestor {
     }
     if (unsavedReadings.length > 0) this.sensorState.unsavedReadings.setState([]);
     return true;
+  }
+
+  private async updateAlerts(liveReading: SensorReading): Promise<void> {
+    await Promise.all([
+      this.alerts.evaluateReading({ ...liveReading, trend: this.getTrend(liveReading) }),
+      isContinuousSource(this.sensorState.selection.getState()) &&
+        this.alerts.postponeNoReadingsAlert(liveReading.timeMs),
+    ]);
   }
 
   private getTrend(reading: SensorReading): Trend | null {

@@ -1,8 +1,11 @@
 import { Notice } from '@/components';
+import { isContinuousSource } from '@/domain/sensor';
 import { useAppNavigation } from '@/navigation/navigation';
 import { ConnectionNotices } from '@/screens/sensor/components/ConnectionNotices';
 import { HealthLimitNotice } from '@/screens/sensor/components/HealthLimitNotice';
 import { useConnection } from '@/screens/sensor/hooks/useConnection';
+
+import { ExactAlarmNotice } from './ExactAlarmNotice';
 
 /** Says when the source, or the lack of one, keeps alerts from firing. */
 export function AlertSourceNotice() {
@@ -17,10 +20,17 @@ export function AlertSourceNotice() {
       />
     );
   }
-  const isTimelyHealthSource = connection.selection.kind === 'health' && !connection.problem;
-  return isTimelyHealthSource ? (
-    <HealthLimitNotice />
-  ) : (
-    <ConnectionNotices connection={connection} />
+  if (!isContinuousSource(connection.selection)) {
+    return connection.problem ? (
+      <ConnectionNotices connection={connection} />
+    ) : (
+      <HealthLimitNotice />
+    );
+  }
+  return (
+    <>
+      <ConnectionNotices connection={connection} />
+      <ExactAlarmNotice title="The no-readings alert may be late" />
+    </>
   );
 }
