@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createGlucoseValue, getEffectiveMmol } from '@/domain/glucose';
 import type { SensorReading } from '@/domain/readings';
 import { calculateDurationsSeconds } from '@/domain/statistics/durations';
-import { type GlucoseSeries, SERIES_FLAGS } from '@/domain/statistics/series';
+import { type GlucoseSeries, MAX_SERIES_MGDL, SERIES_FLAGS } from '@/domain/statistics/series';
 import { SECOND_MS } from '@/domain/time';
 import { TRENDS } from '@/domain/trend';
 import { convertMgdlToMmol, roundToMgdl } from '@/domain/units';
@@ -62,7 +62,7 @@ function encodeReadings(readings: readonly SensorReading[]): string {
   let trends = '';
   readings.forEach((reading, index) => {
     const valueMmol = getEffectiveMmol(reading.glucose);
-    const valueMgdl = roundToMgdl(valueMmol);
+    const valueMgdl = Math.min(roundToMgdl(valueMmol), MAX_SERIES_MGDL);
     timesSeconds.push(reading.timeMs / SECOND_MS);
     valuesMgdl.push(valueMgdl);
     if (convertMgdlToMmol(valueMgdl) !== valueMmol) exactValuesMmol[index] = valueMmol;

@@ -26,14 +26,12 @@ import type { RecordStore, WriteOptions } from './recordStore';
 
 const EMPTY_DAY: ReadingDay = { readings: [], deletedReadings: [] };
 const CACHED_DAY_COUNT = 16;
-// The limit of the stored column.
-const MAX_VALUE_MGDL = 0xffff;
 
 /** Truncates the time to whole seconds. Throws for a reading that the columns cannot hold. */
 function normalizeReading(reading: SensorReading): SensorReading {
   const { timeMs, offsetMinutes } = reading;
   const valueMgdl = getEffectiveMgdl(reading.glucose);
-  const isValid = Number.isFinite(timeMs) && valueMgdl >= 1 && valueMgdl <= MAX_VALUE_MGDL;
+  const isValid = Number.isFinite(timeMs) && Number.isFinite(valueMgdl) && valueMgdl >= 1;
   if (!isValid || !Number.isInteger(offsetMinutes)) {
     throw new RangeError(
       `Invalid reading: timeMs ${timeMs}, offsetMinutes ${offsetMinutes}, valueMgdl ${valueMgdl}`,

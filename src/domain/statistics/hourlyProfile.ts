@@ -1,13 +1,11 @@
 import type { TargetRange } from '../glucose';
 import { listIntegers } from './aggregates';
-import type { GlucoseSeries } from './series';
+import { type GlucoseSeries, MAX_SERIES_MGDL } from './series';
 import { type GlucoseSummary, summarizeDistribution, type WeightedValues } from './summary';
 
 export const MIN_PROFILE_DAY_COUNT = 5;
 const MIN_PROFILE_WEIGHT_SECONDS = 2 * 3600;
-/** No sensor reports this much; a larger value counts in the last bin. */
-const MAX_BIN_MGDL = 1000;
-const BIN_VALUES_MGDL = listIntegers(0, MAX_BIN_MGDL);
+const BIN_VALUES_MGDL = listIntegers(0, MAX_SERIES_MGDL);
 const PERCENTILE_RANKS = [5, 25, 50, 75, 95];
 
 export type Percentiles = Record<'p5' | 'p25' | 'p50' | 'p75' | 'p95', number>;
@@ -36,28 +34,43 @@ interface HourHistogram {
 function buildHourHistograms(series: GlucoseSeries): HourHistogram[] {
   const { length, timesSeconds, offsetsMinutes, valuesMgdl, weights } = series;
   const histograms = Array.from({ length: 24 }, (): HourHistogram => ({
-    weightsByMgdl: new Uint32Array(MAX_BIN_MGDL + 1),
+    weightsByMgdl: new Uint32Array(MAX_SERIES_MGDL + 1),
     totalWeight: 0,
     dayIndexes: [],
   }));
-  const maxBinMgdl = MAX_BIN_MGDL;
   let index = 0;
+  let readingsPerHour = 1;
   while (index < length) {
     // Each iteration takes the consecutive readings of one local hour.
     const offsetMinutes = offsetsMinutes[index]!;
     const hourIndex = Math.floor((timesSeconds[index]! + offsetMinutes * 60) / 3600);
     const hourEndSeconds = (hourIndex + 1) * 3600 - offsetMinutes * 60;
+
+    // The hour usually has as many readings as the one before, so most times are never compared.
+    let lastIndex = index + readingsPerHour - 1;
+    while (
+      offsetsMinutes[lastIndex] !== offsetMinutes ||
+      timesSeconds[lastIndex]! >= hourEndSeconds
+    ) {
+      lastIndex--;
+    }
+    while (
+      timesSeconds[lastIndex + 1]! < hourEndSeconds &&
+      offsetsMinutes[lastIndex + 1] === offsetMinutes
+    ) {
+      lastIndex++;
+    }
+    readingsPerHour = lastIndex - index + 1;
+
     const dayIndex = Math.floor(hourIndex / 24);
     const histogram = histograms[hourIndex - dayIndex * 24]!;
     const { weightsByMgdl, dayIndexes } = histogram;
     let hourWeight = 0;
-    do {
-      const valueMgdl = valuesMgdl[index]!;
+    for (; index <= lastIndex; index++) {
       const weight = weights[index]!;
-      weightsByMgdl[valueMgdl < maxBinMgdl ? valueMgdl : maxBinMgdl]! += weight;
+      weightsByMgdl[valuesMgdl[index]!]! += weight;
       hourWeight += weight;
-      index++;
-    } while (offsetsMinutes[index] === offsetMinutes && timesSeconds[index]! < hourEndSeconds);
+    }
     histogram.totalWeight += hourWeight;
     if (dayIndexes[dayIndexes.length - 1] !== dayIndex) dayIndexes.push(dayIndex);
   }
@@ -95,7 +108,7 @@ export function calculateHourlyProfile(
   series: GlucoseSeries,
   target: TargetRange,
 ): HourlyProfile | null {
-  const totalWeightsByMgdl = new Uint32Array(MAX_BIN_MGDL + 1);
+  const totalWeightsByMgdl = new Uint32Array(MAX_SERIES_MGDL + 1);
   const hours = buildHourHistograms(series).map((histogram) => {
     const { dayIndexes, totalWeight } = histogram;
     const percentiles = scanHistogram(histogram, totalWeightsByMgdl);

@@ -10,6 +10,9 @@ import { convertMgdlToMmol } from '../units';
 /** `GlucoseSeries.flags` holds indexes into this list. The order is part of the stored format. */
 export const SERIES_FLAGS: readonly GlucoseFlag[] = ['normal', 'belowRange', 'aboveRange'];
 
+/** No sensor reports this much. A larger stored value counts as this one in a sensor series. */
+export const MAX_SERIES_MGDL = 1000;
+
 /** Glucose readings as columns of equal length, ascending by time. The input of all statistics. */
 export interface GlucoseSeries {
   length: number;
