@@ -1,6 +1,8 @@
+import { listIntakeTrends } from '@/domain/charts/trends';
 import type { Entry } from '@/domain/entries';
 import { createGlucoseValue } from '@/domain/glucose';
 import type { SensorReading } from '@/domain/readings';
+import { listIntegers } from '@/domain/statistics/aggregates';
 import { DAY_MS, getUtcDayIndex, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { HEALTH_HISTORY_DOCUMENT } from '@/storage/healthDocuments';
 
@@ -99,6 +101,18 @@ describe('entries', () => {
     expect((await loadWeek({ entries })).intake.bolusUnits.mean).toBe(15);
   });
 
+  it('averages total insulin over the daily totals when the basal dose is weekly', async () => {
+    const boluses = [0, 1, 2, 3, 4, 5, 6].map((daysAgo) =>
+      buildEntry('insulin', { units: 30, timeMs: NOW_MS - daysAgo * DAY_MS }),
+    );
+    const services = await startWithDiary({
+      entries: [...boluses, buildEntry('insulin', { units: 350, kind: 'basal' })],
+    });
+    const { intake, period } = services.insights.getInsights(7);
+    const [insulinTrend] = listIntakeTrends(intake, period, services.profile.getFormatter());
+    expect(insulinTrend?.value).toBe('80');
+  });
+
   it('has no energy average when no meal states its energy', async () => {
     expect((await loadWeek({ entries: [buildEntry('meal')] })).intake.kcal.mean).toBeNull();
   });
@@ -119,6 +133,36 @@ describe('entries', () => {
     expect((await loadWeek({ entries: [labResult] })).a1c.labResults).toEqual([labResult]);
   });
 });
+
+describe.each(['America/Los_Angeles', 'Asia/Tokyo'])(
+  'after travel from UTC to %s',
+  (timeZoneName) => {
+    /** A 60 g meal with a bolus at 06:00 and 20:00 UTC on each of the 10 days before today. */
+    async function loadWeekAfterTravel() {
+      const { services, fakes } = await startTestServices();
+      const timesMs = listIntegers(1, 10).flatMap((daysAgo) =>
+        [-6, 8].map((hours) => NOW_MS - daysAgo * DAY_MS + hours * HOUR_MS),
+      );
+      services.diary.addEntries(
+        timesMs.flatMap((timeMs) => [
+          buildEntry('meal', { timeMs }),
+          buildEntry('insulin', { timeMs }),
+        ]),
+      );
+      fakes.clock.setTimeZone(timeZoneName);
+      return services.insights.getInsights(7);
+    }
+
+    it('averages whole days', async () => {
+      expect((await loadWeekAfterTravel()).intake.carbsG.mean).toBe(120);
+    });
+
+    it('takes the pairs of the same dates', async () => {
+      const { ratios } = await loadWeekAfterTravel();
+      expect(ratios.map(({ pairs }) => pairs.length)).toEqual([6, 0, 6, 0]);
+    });
+  },
+);
 
 describe('caching', () => {
   it('returns the same object while nothing changes', async () => {

@@ -1,7 +1,7 @@
 import type { Insights } from '@/domain/statistics/insights';
-import { DAY_MS } from '@/domain/time';
 import { type Paper, selectPaper } from '@/formats/report/paper';
 import { listReportSections, renderReport } from '@/formats/report/report';
+import { formatIsoDate } from '@/formats/text/dates';
 
 import type { ServiceContext, ServiceLifecycle } from './serviceContext';
 
@@ -39,13 +39,12 @@ export class ReportService implements ServiceLifecycle {
   async shareReport(insights: Insights, name: string): Promise<boolean> {
     const { clock, printer, logError } = this.context.adapters;
     const { lastDayIndex, dayCount } = insights.period;
-    const date = new Date(lastDayIndex * DAY_MS).toISOString().slice(0, 10);
     try {
       // Lets the button show its spinner before the markup is built.
       await clock.yieldToEventLoop();
       await printer.sharePdf({
         html: this.createReportHtml(insights, name),
-        fileName: `evenday-report-${date}-${dayCount}-days.pdf`,
+        fileName: `evenday-report-${formatIsoDate(lastDayIndex)}-${dayCount}-days.pdf`,
         page: this.getPaper(),
       });
       return true;

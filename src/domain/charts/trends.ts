@@ -3,7 +3,6 @@ import { formatCount, type Formatter } from '../formatter';
 import {
   type DailySeries,
   type DailyValue,
-  getMeanInsulinUnits,
   type Intake,
   type Vitals,
 } from '../statistics/dailyValues';
@@ -131,17 +130,16 @@ function createSeriesTrend(
 }
 
 function createInsulinTrend(intake: Intake, period: Period, formatter: Formatter): Trend | null {
-  const { basalUnits, bolusUnits } = intake;
-  const meanUnits = getMeanInsulinUnits(intake);
-  if (meanUnits === null) return null;
+  const { insulinUnits, basalUnits, bolusUnits } = intake;
+  if (insulinUnits.mean === null) return null;
   const allLayers: DailyLayer[] = [
     { label: 'Basal', days: basalUnits.days, color: 'insulin', opacity: 0.4 },
     { label: 'Bolus', days: bolusUnits.days, color: 'insulin' },
   ];
   const layers = allLayers.filter((layer) => layer.days.length > 0);
-  const value = formatter.formatNumber(meanUnits, 1);
+  const value = formatter.formatNumber(insulinUnits.mean, 1);
   return createTrend(
-    { title: 'Insulin', value, unit: 'u', caption: 'Daily average' },
+    { title: 'Insulin', value, unit: 'u', caption: describeAverage(insulinUnits) },
     {
       style: 'bars',
       layers,

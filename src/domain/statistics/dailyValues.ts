@@ -42,6 +42,7 @@ export function calculateIntake(entries: readonly Entry[]) {
   const doses = filterEntries(entries, 'insulin');
   const meals = filterEntries(entries, 'meal');
   return {
+    insulinUnits: aggregateByDay(doses, (dose) => dose.units, calculateSum),
     bolusUnits: aggregateByDay(
       doses,
       (dose) => (dose.kind === 'basal' ? null : dose.units),
@@ -93,12 +94,6 @@ export function calculateVitals(entries: readonly Entry[], healthDays: readonly 
     activityMin: mergeHealthDays(activityMin, healthDays, 'activityMinutes', mergeActivity),
     steps: mergeHealthDays(steps, healthDays, 'steps', mergeActivity),
   };
-}
-
-/** The daily bolus average plus the daily basal average; null when no dose is logged. */
-export function getMeanInsulinUnits({ bolusUnits, basalUnits }: Intake): number | null {
-  if (bolusUnits.mean === null && basalUnits.mean === null) return null;
-  return (bolusUnits.mean ?? 0) + (basalUnits.mean ?? 0);
 }
 
 export type Intake = ReturnType<typeof calculateIntake>;

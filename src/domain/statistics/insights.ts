@@ -1,7 +1,7 @@
 import { type Entry, type EntryOf, filterEntries } from '../entries';
 import type { TargetRange } from '../glucose';
 import type { HealthDay } from '../health';
-import { DAY_MS, getRecentRange, isInTimeRange, type TimeRange, type TimeZone } from '../time';
+import { DAY_MS, getLocalDayIndex, getRecentRange, type TimeRange, type TimeZone } from '../time';
 import { A1C_WINDOW_MS, estimateA1cPercent, getCoveredMinutes } from './a1c';
 import { calculateIntake, calculateVitals, type Intake, type Vitals } from './dailyValues';
 import { calculateGlucoseInsights, type GlucoseInsights } from './glucoseInsights';
@@ -61,8 +61,8 @@ export function calculateInsights(diary: DiaryReader, request: InsightsRequest):
   const { dayCount, nowMs, timeZone, target } = request;
   const period = getCurrentPeriod(dayCount, nowMs, timeZone);
   const a1cRange = getRecentRange(nowMs, A1C_WINDOW_MS);
-  // The margin keeps a meal and its bolus together across the start of the period.
-  const extendedRange = { startMs: period.startMs - DAY_MS, endMs: period.endMs };
+  // The margin covers every UTC offset, and keeps a meal and its bolus together across midnight.
+  const extendedRange = { startMs: (period.firstDayIndex - 1) * DAY_MS, endMs: period.endMs };
   const extendedEntries = diary.listEntries(extendedRange);
   const extendedSources = {
     sensor: diary.readSensorSeries({
@@ -71,10 +71,13 @@ export function calculateInsights(diary: DiaryReader, request: InsightsRequest):
     }),
     manual: createManualSeriesFromEntries(extendedEntries),
   };
-  const entries = extendedEntries.filter((entry) => isInTimeRange(entry.timeMs, period));
+  // An entry counts by its own date, as in the diary, so that travel cuts no day's totals in two.
+  const entries = extendedEntries.filter(
+    (entry) => getLocalDayIndex(entry) >= period.firstDayIndex,
+  );
   const sources = {
     sensor: selectSeriesRange(extendedSources.sensor, period),
-    manual: selectSeriesRange(extendedSources.manual, period),
+    manual: createManualSeriesFromEntries(entries),
   };
   const a1cSummary = summarizeGlucose(selectSeriesRange(extendedSources.sensor, a1cRange), target);
 
@@ -102,7 +105,7 @@ export function calculateInsights(diary: DiaryReader, request: InsightsRequest):
       coveredMinutes: getCoveredMinutes(a1cSummary),
       labResults: diary.listLabResults(),
     },
-    ratios: calculateRatios(extendedEntries, extendedSources, period),
+    ratios: calculateRatios(extendedEntries, extendedSources, period.firstDayIndex),
     intake: calculateIntake(entries),
     vitals: calculateVitals(
       entries,

@@ -1,12 +1,5 @@
 import { type Entry, type EntryOf, filterEntries } from '../entries';
-import {
-  getMealBlock,
-  isInTimeRange,
-  type MealBlock,
-  MINUTE_MS,
-  type TimeRange,
-  type ZonedTime,
-} from '../time';
+import { getMealBlock, getLocalDayIndex, type MealBlock, MINUTE_MS, type ZonedTime } from '../time';
 import { calculateMedian, calculateSum, groupItems } from './aggregates';
 import { findMgdlAfterMeal, findMgdlBeforeMeal, MEAL_RESPONSE_MINUTES } from './mealGlucose';
 import type { GlucoseSources } from './series';
@@ -116,16 +109,16 @@ function calculateOutcome(pairs: readonly RatioPair[]): RatioOutcome | null {
 }
 
 /**
- * The ratio of each block, from the pairs that start in `range`. `entries` ascend by time and
- * should begin before `range`, so that a pair across its start stays whole.
+ * The ratio of each block, from the pairs that start on or after the local date `firstDayIndex`.
+ * `entries` ascend by time and should begin earlier, so that a pair across midnight stays whole.
  */
 export function calculateRatios(
   entries: readonly Entry[],
   sources: GlucoseSources,
-  range: TimeRange,
+  firstDayIndex: number,
 ): BlockRatio[] {
-  const pairsInRange = findPairs(entries, sources).filter((pair) =>
-    isInTimeRange(pair.timeMs, range),
+  const pairsInRange = findPairs(entries, sources).filter(
+    (pair) => getLocalDayIndex(pair) >= firstDayIndex,
   );
   const pairsByBlock = groupItems(pairsInRange, getMealBlock);
   return MEAL_BLOCKS.map((block) => {

@@ -8,7 +8,6 @@ import { type Entry, type EntryType, filterEntries } from '@/domain/entries';
 import { describeEntry } from '@/domain/entryTypes';
 import { formatCount, type Formatter } from '@/domain/formatter';
 import { groupItems } from '@/domain/statistics/aggregates';
-import { getMeanInsulinUnits } from '@/domain/statistics/dailyValues';
 import { formatOptionalMgdl, formatRatio } from '@/domain/statistics/descriptions';
 import { listIntakeFigures } from '@/domain/statistics/figures';
 import { getLocalDayIndex, MEAL_BLOCK_LABELS } from '@/domain/time';
@@ -60,7 +59,7 @@ export const RATIO_SECTION: ReportSection = {
 
 export const INTAKE_SECTION: ReportSection = {
   title: 'Insulin and food',
-  hasContent: ({ intake }) => getMeanInsulinUnits(intake) !== null || intake.carbsG.mean !== null,
+  hasContent: ({ intake }) => intake.insulinUnits.mean !== null || intake.carbsG.mean !== null,
   render({ intake, period, entries }, formatter) {
     const figures = listIntakeFigures(intake, formatter);
     const cells = figures.map(

@@ -70,11 +70,13 @@ function getFirstRecentDay({ period }: Insights): number {
   return Math.max(period.firstDayIndex, period.lastDayIndex - FIRST_PAGE_DAY_COUNT + 1);
 }
 
-function getFirstSensorDay({ sources: { sensor } }: Insights): number {
-  return getLocalDayIndex({
+/** After travel, the first reading's own date can lie before the period. */
+function getFirstSensorDay({ period, sources: { sensor } }: Insights): number {
+  const dayIndex = getLocalDayIndex({
     timeMs: sensor.timesSeconds[0]! * SECOND_MS,
     offsetMinutes: sensor.offsetsMinutes[0]!,
   });
+  return Math.max(period.firstDayIndex, dayIndex);
 }
 
 export const RECENT_DAYS_SECTION: ReportSection = {

@@ -1,5 +1,5 @@
 import { ChartCard, StatColumns } from '@/components';
-import { getMeanInsulinUnits, type Intake } from '@/domain/statistics/dailyValues';
+import type { Intake } from '@/domain/statistics/dailyValues';
 import { useFormatter } from '@/stores/useFormatter';
 
 const COLUMNS = [
@@ -22,7 +22,7 @@ export function IntakeCard({ intake, onPress }: { intake: Intake; onPress: () =>
   if (stats.length === 0) return null;
   return (
     <ChartCard
-      title={getMeanInsulinUnits(intake) === null ? 'Food' : 'Insulin and food'}
+      title={intake.insulinUnits.mean === null ? 'Food' : 'Insulin and food'}
       caption="Daily average"
       onPress={onPress}
     >
