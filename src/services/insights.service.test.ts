@@ -222,6 +222,14 @@ describe('meal responses', () => {
     });
   });
 
+  it('keeps the flag of a below-range reading before the meal', async () => {
+    const day = buildMealDay(1, 50);
+    const lowReading = buildReading(day.meal.timeMs, 40, { flag: 'belowRange' });
+    const readings = [lowReading, ...day.readings.slice(1)];
+    const { insights } = await startWithDiary({ ...day, readings });
+    expect(insights.getMealResponse(day.meal)?.before?.flag).toBe('belowRange');
+  });
+
   it('has no rise when the sensor covers only the first hour', async () => {
     const day = buildMealDay(1, 50);
     const { insights } = await startWithDiary({ ...day, readings: day.readings.slice(0, 13) });

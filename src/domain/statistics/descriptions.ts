@@ -1,6 +1,7 @@
 import { formatCount, type Formatter } from '../formatter';
 import {
   type GlucoseRange,
+  type GlucoseValue,
   type TargetRange,
   VERY_HIGH_ABOVE_MGDL,
   VERY_LOW_BELOW_MGDL,
@@ -29,6 +30,10 @@ export function formatMgdl(valueMgdl: number, formatter: Formatter): string {
 
 export function formatOptionalMgdl(valueMgdl: number | null, formatter: Formatter): string {
   return valueMgdl === null ? MISSING_VALUE : formatMgdl(valueMgdl, formatter);
+}
+
+export function formatOptionalGlucose(glucose: GlucoseValue | null, formatter: Formatter): string {
+  return glucose === null ? MISSING_VALUE : formatter.formatGlucoseValue(glucose);
 }
 
 export function formatMgdlChange(changeMgdl: number, formatter: Formatter): string {

@@ -1,5 +1,11 @@
+import type { GlucoseValue } from '../glucose';
 import { MINUTE_MS, SECOND_MS } from '../time';
-import { findSeriesIndex, type GlucoseSeries, type GlucoseSources } from './series';
+import {
+  findSeriesIndex,
+  getSeriesGlucose,
+  type GlucoseSeries,
+  type GlucoseSources,
+} from './series';
 
 export const MEAL_RESPONSE_MINUTES = 180;
 /** How far a reading may lie from the moment that it stands for. */
@@ -7,37 +13,39 @@ export const READING_TOLERANCE_MINUTES = 30;
 /** A reading logged with a meal can carry a slightly later time. */
 const SAME_MOMENT_MINUTES = 5;
 
-function findNearestMgdl(series: GlucoseSeries, timeMs: number, maxMinutesAfter: number) {
+function findNearestGlucose(series: GlucoseSeries, timeMs: number, maxMinutesAfter: number) {
   const nextIndex = findSeriesIndex(series, timeMs);
   const minutesAfter =
     ((series.timesSeconds[nextIndex] ?? Infinity) * SECOND_MS - timeMs) / MINUTE_MS;
   const minutesBefore =
     (timeMs - (series.timesSeconds[nextIndex - 1] ?? -Infinity) * SECOND_MS) / MINUTE_MS;
   if (minutesAfter <= maxMinutesAfter && minutesAfter < minutesBefore) {
-    return series.valuesMgdl[nextIndex]!;
+    return getSeriesGlucose(series, nextIndex);
   }
-  return minutesBefore <= READING_TOLERANCE_MINUTES ? series.valuesMgdl[nextIndex - 1]! : null;
+  return minutesBefore <= READING_TOLERANCE_MINUTES
+    ? getSeriesGlucose(series, nextIndex - 1)
+    : null;
 }
 
 /** The sensor reading nearest to the start of a meal, or else the nearest manual one. */
-export function findMgdlBeforeMeal(
+export function findGlucoseBeforeMeal(
   { sensor, manual }: GlucoseSources,
   mealTimeMs: number,
-): number | null {
+): GlucoseValue | null {
   return (
-    findNearestMgdl(sensor, mealTimeMs, SAME_MOMENT_MINUTES) ??
-    findNearestMgdl(manual, mealTimeMs, SAME_MOMENT_MINUTES)
+    findNearestGlucose(sensor, mealTimeMs, SAME_MOMENT_MINUTES) ??
+    findNearestGlucose(manual, mealTimeMs, SAME_MOMENT_MINUTES)
   );
 }
 
 /** The sensor reading nearest to 3 hours after a meal, or else the nearest manual one. */
-export function findMgdlAfterMeal(
+export function findGlucoseAfterMeal(
   { sensor, manual }: GlucoseSources,
   mealTimeMs: number,
-): number | null {
+): GlucoseValue | null {
   const timeMs = mealTimeMs + MEAL_RESPONSE_MINUTES * MINUTE_MS;
   return (
-    findNearestMgdl(sensor, timeMs, READING_TOLERANCE_MINUTES) ??
-    findNearestMgdl(manual, timeMs, READING_TOLERANCE_MINUTES)
+    findNearestGlucose(sensor, timeMs, READING_TOLERANCE_MINUTES) ??
+    findNearestGlucose(manual, timeMs, READING_TOLERANCE_MINUTES)
   );
 }

@@ -3,8 +3,8 @@ import { getEffectiveMgdl, type GlucoseValue } from '../glucose';
 import { MINUTE_MS, SECOND_MS, type TimeRange } from '../time';
 import { calculateMedian, calculateSum } from './aggregates';
 import {
-  findMgdlAfterMeal,
-  findMgdlBeforeMeal,
+  findGlucoseAfterMeal,
+  findGlucoseBeforeMeal,
   MEAL_RESPONSE_MINUTES,
   READING_TOLERANCE_MINUTES,
 } from './mealGlucose';
@@ -32,11 +32,11 @@ export interface MealResponse {
   source: GlucoseSource;
   /** From 30 minutes before the meal to 3 hours after it. */
   points: ResponsePoint[];
-  beforeMgdl: number | null;
-  afterMgdl: number | null;
+  before: GlucoseValue | null;
+  after: GlucoseValue | null;
   /** The highest reading after the meal. */
   peak: ResponsePoint;
-  /** `peak` minus `beforeMgdl`; null when the readings cover too little of the 3 hours. */
+  /** `peak` minus `before`; null when the readings cover too little of the 3 hours. */
   riseMgdl: number | null;
   /** Bolus and correction doses within 30 minutes of the meal; null when none was logged. */
   doseUnits: number | null;
@@ -92,15 +92,18 @@ export function calculateMealResponse(
       ? calculateSum([...sensorAfterMeal.weights]) / 60 >=
         MIN_SENSOR_COVERAGE * MEAL_RESPONSE_MINUTES
       : laterPoints.some((point) => point.minutes >= MIN_MANUAL_MINUTES);
-  const beforeMgdl = findMgdlBeforeMeal(sources, meal.timeMs);
+  const before = findGlucoseBeforeMeal(sources, meal.timeMs);
   return {
     meal,
     source,
     points,
     peak,
-    beforeMgdl,
-    afterMgdl: findMgdlAfterMeal(sources, meal.timeMs),
-    riseMgdl: isCovered && beforeMgdl !== null ? getEffectiveMgdl(peak.glucose) - beforeMgdl : null,
+    before,
+    after: findGlucoseAfterMeal(sources, meal.timeMs),
+    riseMgdl:
+      isCovered && before !== null
+        ? getEffectiveMgdl(peak.glucose) - getEffectiveMgdl(before)
+        : null,
     doseUnits: sumMealDoses(entries, meal.timeMs),
   };
 }

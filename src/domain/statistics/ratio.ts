@@ -1,7 +1,8 @@
 import { type Entry, type EntryOf, filterEntries } from '../entries';
+import { getEffectiveMgdl, type GlucoseValue } from '../glucose';
 import { getMealBlock, getLocalDayIndex, type MealBlock, MINUTE_MS, type ZonedTime } from '../time';
 import { calculateMedian, calculateSum, groupItems } from './aggregates';
-import { findMgdlAfterMeal, findMgdlBeforeMeal, MEAL_RESPONSE_MINUTES } from './mealGlucose';
+import { findGlucoseAfterMeal, findGlucoseBeforeMeal, MEAL_RESPONSE_MINUTES } from './mealGlucose';
 import type { GlucoseSources } from './series';
 
 export const MEAL_BLOCKS: readonly MealBlock[] = ['breakfast', 'lunch', 'dinner', 'night'];
@@ -13,8 +14,8 @@ export interface RatioPair extends ZonedTime {
   meals: EntryOf<'meal'>[];
   carbsG: number;
   bolusUnits: number;
-  beforeMgdl: number | null;
-  afterMgdl: number | null;
+  before: GlucoseValue | null;
+  after: GlucoseValue | null;
   /** Whether carbohydrates outside the pair were logged in the next 3 hours. */
   isFollowedByFood: boolean;
 }
@@ -89,8 +90,8 @@ function findPairs(entries: readonly Entry[], sources: GlucoseSources): RatioPai
       meals,
       carbsG: calculateSum(meals.map((meal) => meal.carbsG)),
       bolusUnits: calculateSum(groupBoluses.map((bolus) => bolus.units)),
-      beforeMgdl: findMgdlBeforeMeal(sources, timeMs),
-      afterMgdl: findMgdlAfterMeal(sources, timeMs),
+      before: findGlucoseBeforeMeal(sources, timeMs),
+      after: findGlucoseAfterMeal(sources, timeMs),
       isFollowedByFood: hasFurtherFood(allFood, meals),
     };
   });
@@ -98,13 +99,13 @@ function findPairs(entries: readonly Entry[], sources: GlucoseSources): RatioPai
 
 function calculateOutcome(pairs: readonly RatioPair[]): RatioOutcome | null {
   const measuredPairs = pairs.filter(
-    (pair) => !pair.isFollowedByFood && pair.beforeMgdl !== null && pair.afterMgdl !== null,
+    (pair) => !pair.isFollowedByFood && pair.before !== null && pair.after !== null,
   );
   if (measuredPairs.length < MIN_PAIR_COUNT) return null;
   return {
     pairCount: measuredPairs.length,
-    beforeMgdl: calculateMedian(measuredPairs.map((pair) => pair.beforeMgdl!))!,
-    afterMgdl: calculateMedian(measuredPairs.map((pair) => pair.afterMgdl!))!,
+    beforeMgdl: calculateMedian(measuredPairs.map((pair) => getEffectiveMgdl(pair.before!)))!,
+    afterMgdl: calculateMedian(measuredPairs.map((pair) => getEffectiveMgdl(pair.after!)))!,
   };
 }
 

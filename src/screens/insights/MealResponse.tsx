@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import { ChartCard, StatColumns } from '@/components';
 import type { EntryOf } from '@/domain/entries';
-import { formatOptionalMgdl } from '@/domain/statistics/descriptions';
+import { formatOptionalGlucose } from '@/domain/statistics/descriptions';
 import type { Services } from '@/services/services';
 import { useFormatter } from '@/stores/useFormatter';
 import { useQuery } from '@/stores/useQuery';
@@ -24,9 +24,9 @@ export function MealResponse({ meal }: { meal: EntryOf<'meal'> }) {
       <ResponseChart responses={[response]} />
       <StatColumns
         stats={[
-          { label: 'Before', value: formatOptionalMgdl(response.beforeMgdl, formatter) },
+          { label: 'Before', value: formatOptionalGlucose(response.before, formatter) },
           { label: 'Highest', value: formatter.formatGlucoseValue(response.peak.glucose) },
-          { label: '3 h after', value: formatOptionalMgdl(response.afterMgdl, formatter) },
+          { label: '3 h after', value: formatOptionalGlucose(response.after, formatter) },
         ]}
       />
     </ChartCard>

@@ -1,6 +1,6 @@
 import { Card, ChartCard, Screen, StatColumns, Text, ValueText } from '@/components';
 import { formatCount, type Formatter } from '@/domain/formatter';
-import { formatMgdl, formatOptionalMgdl, formatRatio } from '@/domain/statistics/descriptions';
+import { formatMgdl, formatOptionalGlucose, formatRatio } from '@/domain/statistics/descriptions';
 import { type BlockRatio, MIN_PAIR_COUNT, type RatioPair } from '@/domain/statistics/ratio';
 import { getLocalDayIndex, MEAL_BLOCK_LABELS } from '@/domain/time';
 import { useAppNavigation, useRouteParams } from '@/navigation/navigation';
@@ -13,13 +13,13 @@ import { describePairCount } from './components/RatioCard';
 import { useInsights } from './hooks/useInsights';
 
 function describePairGlucose(
-  { beforeMgdl, afterMgdl, isFollowedByFood }: RatioPair,
+  { before, after, isFollowedByFood }: RatioPair,
   formatter: Formatter,
 ): string {
-  const before = `Before ${formatOptionalMgdl(beforeMgdl, formatter)}`;
-  if (isFollowedByFood) return `${before} · more food followed`;
-  if (beforeMgdl === null && afterMgdl === null) return 'No glucose readings';
-  return `${before} · 3 h after ${formatOptionalMgdl(afterMgdl, formatter)}`;
+  const beforeText = `Before ${formatOptionalGlucose(before, formatter)}`;
+  if (isFollowedByFood) return `${beforeText} · more food followed`;
+  if (before === null && after === null) return 'No glucose readings';
+  return `${beforeText} · 3 h after ${formatOptionalGlucose(after, formatter)}`;
 }
 
 function OutcomeCard({ ratio: { outcome } }: { ratio: BlockRatio }) {
