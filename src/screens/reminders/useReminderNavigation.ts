@@ -1,11 +1,6 @@
-import { requestConfirmation } from '@/components';
 import type { ReminderTarget } from '@/domain/reminders';
 import type { Services } from '@/services/services';
-import {
-  type EntrySheetRequest,
-  openEntrySheet,
-  useEntrySheetStore,
-} from '@/stores/entrySheet.store';
+import { type EntrySheetRequest, openEntrySheet } from '@/stores/entrySheet.store';
 import { useSubscription } from '@/stores/useSubscription';
 
 function createSheetRequest({ kind, medicationId, context }: ReminderTarget): EntrySheetRequest {
@@ -20,22 +15,8 @@ function createSheetRequest({ kind, medicationId, context }: ReminderTarget): En
   }
 }
 
-async function openReminderForm(target: ReminderTarget): Promise<void> {
-  if (useEntrySheetStore.getState().request) {
-    const isConfirmed = await requestConfirmation({
-      title: 'Close the open entry?',
-      message: 'It has not been saved. The reminder opens a new one.',
-      confirmLabel: 'Open reminder',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-  }
-  openEntrySheet(createSheetRequest(target));
-}
-
 const subscribeToOpenedReminders = ({ reminders }: Services) =>
-  reminders.subscribeToOpenedReminders((target) => void openReminderForm(target));
+  reminders.subscribeToOpenedReminders((target) => openEntrySheet(createSheetRequest(target)));
 
 /** Opens the pre-filled form when a reminder is tapped. */
 export function useReminderNavigation(): void {
