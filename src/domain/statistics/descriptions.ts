@@ -1,5 +1,6 @@
 import { formatCount, type Formatter } from '../formatter';
 import {
+  GLUCOSE_RANGES,
   type GlucoseRange,
   type GlucoseValue,
   type TargetRange,
@@ -75,6 +76,14 @@ export function describeReadingSpan(
 
 export function describeGoal({ direction, limitPercent }: RangeGoal): string {
   return `${direction} ${limitPercent} %`;
+}
+
+/** Highest first. A target that reaches 54 or 250 mg/dL leaves no low or no high range. */
+export function listDescendingRanges(target: TargetRange): GlucoseRange[] {
+  const isEmpty = (range: GlucoseRange) =>
+    (range === 'low' && target.lowMgdl <= VERY_LOW_BELOW_MGDL) ||
+    (range === 'high' && target.highMgdl >= VERY_HIGH_ABOVE_MGDL);
+  return GLUCOSE_RANGES.filter((range) => !isEmpty(range)).reverse();
 }
 
 /** The glucose values of `range`, without a unit. */

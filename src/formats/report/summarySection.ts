@@ -1,11 +1,12 @@
 import { buildRectanglePath, type Shape } from '@/domain/charts/drawing';
 import type { Formatter } from '@/domain/formatter';
-import { GLUCOSE_RANGE_LABELS, GLUCOSE_RANGES, type GlucoseRange } from '@/domain/glucose';
+import { GLUCOSE_RANGE_LABELS, type GlucoseRange, type TargetRange } from '@/domain/glucose';
 import {
   A1C_UNAVAILABLE_MESSAGE,
   describeGoal,
   describeRangeBounds,
   describeSource,
+  listDescendingRanges,
 } from '@/domain/statistics/descriptions';
 import { CV_LABEL, listGlucoseFigures } from '@/domain/statistics/figures';
 import type { GlucoseInsights } from '@/domain/statistics/glucoseInsights';
@@ -18,14 +19,13 @@ import { buildMarkup, type Markup, type MarkupValue, renderNote, renderTable } f
 import { PRINT_COLORS, renderSvg } from './reportCharts';
 import type { ReportSection } from './reportSection';
 
-const RANGES_DESCENDING = [...GLUCOSE_RANGES].reverse();
 const BAR_SIZE = { width: 30, height: 110 };
 const MIN_SEGMENT_HEIGHT = 1.5;
 const SEGMENT_GAP = 1;
 
 /** A vertical bar in the order of the table beside it. */
-function renderRangeBar(rangePercents: Record<GlucoseRange, number>): Markup {
-  const ranges = RANGES_DESCENDING.filter((range) => rangePercents[range] > 0);
+function renderRangeBar(rangePercents: Record<GlucoseRange, number>, target: TargetRange): Markup {
+  const ranges = listDescendingRanges(target).filter((range) => rangePercents[range] > 0);
   const sharedHeight = BAR_SIZE.height - ranges.length * (MIN_SEGMENT_HEIGHT + SEGMENT_GAP);
   const shapes: Shape[] = [];
   let top = 0;
@@ -46,13 +46,13 @@ function renderRanges(
   formatter: Formatter,
 ): Markup {
   const { rangePercents } = glucose.summary;
-  const rows = RANGES_DESCENDING.map((range) => [
+  const rows = listDescendingRanges(target).map((range) => [
     buildMarkup`<svg class="swatch" viewBox="0 0 1 1"><rect width="1" height="1" fill="${PRINT_COLORS[`${range}Fill`]}"/></svg>${GLUCOSE_RANGE_LABELS[range]}`,
     describeRangeBounds(range, target, formatter),
     buildMarkup`<b>${formatRangePercent(rangePercents, range)}</b>`,
   ]);
   const headers = ['Range', formatter.glucoseUnitLabel, glucose.sensor ? 'Time' : 'Readings'];
-  return buildMarkup`<div class="ranges">${renderRangeBar(rangePercents)}${renderTable(headers, rows, 'figures')}</div>`;
+  return buildMarkup`<div class="ranges">${renderRangeBar(rangePercents, target)}${renderTable(headers, rows, 'figures')}</div>`;
 }
 
 function listA1cRows({ a1c, glucose }: Insights, formatter: Formatter): MarkupValue[][] {

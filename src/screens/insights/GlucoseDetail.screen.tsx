@@ -6,11 +6,12 @@ import { View } from 'react-native';
 import { Card, ChartCard, Icon, Screen } from '@/components';
 import { RANGE_FILL_CLASSES } from '@/components/charts/RangeBar';
 import { formatDuration } from '@/domain/formatter';
-import { GLUCOSE_RANGE_LABELS, GLUCOSE_RANGES, type TargetRange } from '@/domain/glucose';
+import { GLUCOSE_RANGE_LABELS, type TargetRange } from '@/domain/glucose';
 import {
   describeGoal,
   describeRangeBounds,
   describeSource,
+  listDescendingRanges,
 } from '@/domain/statistics/descriptions';
 import { listChangeFigures, listGlucoseFigures } from '@/domain/statistics/figures';
 import type { GlucoseInsights } from '@/domain/statistics/glucoseInsights';
@@ -31,7 +32,7 @@ function RangesCard({ glucose, target }: { glucose: GlucoseInsights; target: Tar
   return (
     <ChartCard title="Ranges" caption={describeSource(glucose)}>
       <FigureList>
-        {[...GLUCOSE_RANGES].reverse().map((range) => {
+        {listDescendingRanges(target).map((range) => {
           const bounds = `${describeRangeBounds(range, target, formatter)} ${formatter.glucoseUnitLabel}`;
           const dailyTime = formatDuration((rangePercents[range] / 100) * DAY_MS);
           return (
