@@ -28,14 +28,6 @@ export function getSourceName(selection: SourceSelection): string {
   return 'name' in selection ? selection.name : COMPANION_APP_NAMES[selection.kind];
 }
 
-/**
- * Whether the source delivers readings while the phone is locked. For a health store a gap is
- * normal, so a no-readings alert would fire 30 minutes after each use of the phone.
- */
-export function isContinuousSource(selection: SourceSelection | null): boolean {
-  return selection !== null && selection.kind !== 'health';
-}
-
 /** The state of the link to a source, which is independent of the age of its last reading. */
 export type SourceStatus =
   | 'stopped'

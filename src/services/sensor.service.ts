@@ -1,4 +1,4 @@
-import { type BluetoothSelection, isContinuousSource, type SourceSelection } from '@/domain/sensor';
+import { type BluetoothSelection, type SourceSelection } from '@/domain/sensor';
 import type { Unsubscribe } from '@/domain/state';
 import { DAY_MS } from '@/domain/time';
 import type { HealthResult, HealthSourceApp } from '@/platform/health/healthStore';
@@ -54,7 +54,8 @@ export class SensorService implements ServiceLifecycle {
    */
   connectSource(selection: SourceSelection): Promise<void> {
     this.sensorState.selectSource(selection);
-    if (!isContinuousSource(selection)) void this.alerts.cancelNoReadingsAlert();
+    // A health store can be delayed, and then no reading would ever replace the pending alert.
+    if (selection.kind === 'health') void this.alerts.cancelNoReadingsAlert();
     return this.restartSource();
   }
 

@@ -10,7 +10,12 @@ const DISMISS_TIMEOUT_MS = 3_000;
 
 async function showToastWithUndo(page: Page) {
   await openApp(page, { scenario: 'type2' });
-  await getButton(page, /^Log Metformin/).click();
+  await openTab(page, 'Diary');
+  await getButton(page, /^Metformin, /)
+    .first()
+    .click();
+  await getButton(page, 'Delete').click();
+  await getButton(page.getByRole('dialog', { name: /^Delete/ }), 'Delete').click();
   await expect(getButton(page, 'Undo')).toBeVisible();
 }
 
@@ -41,7 +46,7 @@ test('a sheet opens under reduced motion', async ({ page }) => {
 
 test('the screen behind a toast takes taps', async ({ page }) => {
   await showToastWithUndo(page);
-  await openTab(page, 'Diary');
+  await openTab(page, 'Today');
   await expect(getButton(page, 'Undo')).toBeVisible();
 });
 
@@ -49,11 +54,11 @@ test("a toast's action can be tapped above a sheet", async ({ page }) => {
   await showToastWithUndo(page);
   await openEntryForm(page);
   await getButton(page, 'Undo').click();
-  await expect(page.getByText('Metformin logged')).toBeHidden({ timeout: DISMISS_TIMEOUT_MS });
+  await expect(page.getByText('Entry deleted')).toBeHidden({ timeout: DISMISS_TIMEOUT_MS });
 });
 
 test('a tap on its message dismisses a toast', async ({ page }) => {
   await showToastWithUndo(page);
-  await page.getByText('Metformin logged').click();
+  await page.getByText('Entry deleted').click();
   await expect(getButton(page, 'Undo')).toBeHidden({ timeout: DISMISS_TIMEOUT_MS });
 });

@@ -1,4 +1,4 @@
-import type { BottomSheetModalProps, BottomSheetProps } from '@gorhom/bottom-sheet';
+import type { BottomSheetProps } from '@gorhom/bottom-sheet';
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { makeMutable } from 'react-native-reanimated';
 
@@ -31,12 +31,10 @@ export default function BottomSheet({
     const openSheet = () => setOpen(true);
     const closeSheet = () => setOpen(false);
     return {
-      present: openSheet,
       expand: openSheet,
       collapse: openSheet,
       snapToPosition: openSheet,
       snapToIndex: (snapIndex: number) => setOpen(snapIndex >= 0),
-      dismiss: closeSheet,
       close: closeSheet,
       forceClose: closeSheet,
     };
@@ -51,20 +49,6 @@ export default function BottomSheet({
   );
 }
 
-type ModalProps = BottomSheetModalProps & { ref?: Ref<unknown>; children: ReactNode };
-
-export function BottomSheetModal({ onDismiss, ...props }: ModalProps) {
-  return <BottomSheet {...props} index={-1} onClose={onDismiss} />;
-}
-
 export function BottomSheetFooter({ children }: { children: ReactNode }) {
   return children;
-}
-
-export function BottomSheetBackdrop() {
-  return null;
-}
-
-export function BottomSheetHandle() {
-  return null;
 }

@@ -1,19 +1,16 @@
 const DEFAULT_INTERVAL_MINUTES = 5;
 const MAX_INTERVAL_MINUTES = 15;
 
-/**
- * The spacing, in whole minutes from 1 to 15, that fills the most time; the shorter one in a tie.
- * By count, an hour of scans a minute apart would outweigh 14 hours of 15-minute readings.
- */
+/** The most common spacing in whole minutes from 1 to 15; the shorter one in a tie. */
 function findSampleIntervalMinutes(timesSeconds: readonly number[]): number {
   if (timesSeconds.length < 3) return DEFAULT_INTERVAL_MINUTES;
-  const totalsBySpacing = new Array<number>(MAX_INTERVAL_MINUTES + 1).fill(0);
+  const countsByMinutes = new Array<number>(MAX_INTERVAL_MINUTES + 1).fill(0);
   for (let index = 1; index < timesSeconds.length; index++) {
     const minutes = Math.round((timesSeconds[index]! - timesSeconds[index - 1]!) / 60);
-    if (minutes >= 1 && minutes <= MAX_INTERVAL_MINUTES) totalsBySpacing[minutes]! += minutes;
+    if (minutes >= 1 && minutes <= MAX_INTERVAL_MINUTES) countsByMinutes[minutes]!++;
   }
-  const maxTotal = Math.max(...totalsBySpacing);
-  return maxTotal === 0 ? DEFAULT_INTERVAL_MINUTES : totalsBySpacing.indexOf(maxTotal);
+  const maxCount = Math.max(...countsByMinutes);
+  return maxCount === 0 ? DEFAULT_INTERVAL_MINUTES : countsByMinutes.indexOf(maxCount);
 }
 
 /**

@@ -1,12 +1,6 @@
 import { getCurrentGlucose } from '@/domain/currentGlucose';
 import { ReadingSet, type SensorReading } from '@/domain/readings';
-import {
-  findNewestReading,
-  isBackfillTime,
-  isContinuousSource,
-  isLiveTime,
-  isPlausibleReading,
-} from '@/domain/sensor';
+import { findNewestReading, isBackfillTime, isLiveTime, isPlausibleReading } from '@/domain/sensor';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import type { Trend } from '@/domain/trend';
 import type { ReadingBatch } from '@/platform/sensor/sensorSource';
@@ -87,8 +81,7 @@ export class ReadingIngestor {
   private async updateAlerts(liveReading: SensorReading): Promise<void> {
     await Promise.all([
       this.alerts.evaluateReading({ ...liveReading, trend: this.getTrend(liveReading) }),
-      isContinuousSource(this.sensorState.selection.getState()) &&
-        this.alerts.postponeNoReadingsAlert(liveReading.timeMs),
+      this.alerts.postponeNoReadingsAlert(liveReading.timeMs),
     ]);
   }
 

@@ -10,12 +10,10 @@ import {
 } from '@/components';
 import { ALERT_KINDS, ALERT_LABELS, type AlertKind } from '@/domain/alerts';
 import { VERY_LOW_BELOW_MGDL } from '@/domain/glucose';
-import { isContinuousSource } from '@/domain/sensor';
 import { convertMgdlToMmol } from '@/domain/units';
 import { useServices } from '@/stores/ServicesContext';
 import { useFormatter } from '@/stores/useFormatter';
 import { useProfile } from '@/stores/useProfile';
-import { useServiceState } from '@/stores/useServiceState';
 
 import { ALERT_APPEARANCE } from '../alertAppearance';
 import { useSnoozeEndTexts } from '../hooks/useSnoozeEndTexts';
@@ -76,14 +74,7 @@ function AlertKindRow({ kind, conditionText, snoozeEndText, onSnooze }: AlertKin
   );
 }
 
-function useAlertKinds(): readonly AlertKind[] {
-  const selection = useServiceState(useServices().sensorState.selection);
-  if (!selection || isContinuousSource(selection)) return ALERT_KINDS;
-  return ALERT_KINDS.filter((kind) => kind !== 'noReadings');
-}
-
 export function AlertKindRows() {
-  const alertKinds = useAlertKinds();
   const conditionTexts = useConditionTexts();
   const snoozeEndTexts = useSnoozeEndTexts();
   const [sheetKind, setSheetKind] = useState<AlertKind>('high');
@@ -97,7 +88,7 @@ export function AlertKindRows() {
 
   return (
     <>
-      {alertKinds.map((kind) => (
+      {ALERT_KINDS.map((kind) => (
         <AlertKindRow
           key={kind}
           kind={kind}

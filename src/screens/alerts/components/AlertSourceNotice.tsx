@@ -1,5 +1,4 @@
 import { Notice } from '@/components';
-import { isContinuousSource } from '@/domain/sensor';
 import { useAppNavigation } from '@/navigation/navigation';
 import { ConnectionNotices } from '@/screens/sensor/components/ConnectionNotices';
 import { HealthLimitNotice } from '@/screens/sensor/components/HealthLimitNotice';
@@ -20,7 +19,7 @@ export function AlertSourceNotice() {
       />
     );
   }
-  if (!isContinuousSource(connection.selection)) {
+  if (connection.selection.kind === 'health') {
     return connection.problem ? (
       <ConnectionNotices connection={connection} />
     ) : (

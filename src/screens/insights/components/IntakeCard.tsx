@@ -23,7 +23,7 @@ export function IntakeCard({ intake, onPress }: { intake: Intake; onPress: () =>
   return (
     <ChartCard
       title={intake.insulinUnits.mean === null ? 'Food' : 'Insulin and food'}
-      caption="Daily average"
+      caption="Per logged day"
       onPress={onPress}
     >
       <StatColumns stats={stats.slice(0, MAX_COLUMN_COUNT)} />
