@@ -3,8 +3,15 @@ import { z } from 'zod';
 import { createGlucoseValue, getEffectiveMmol } from '@/domain/glucose';
 import type { SensorReading } from '@/domain/readings';
 import { calculateDurationsSeconds } from '@/domain/statistics/durations';
-import { type GlucoseSeries, MAX_SERIES_MGDL, SERIES_FLAGS } from '@/domain/statistics/series';
-import { SECOND_MS } from '@/domain/time';
+import {
+  allocateSeries,
+  convertToSeriesSeconds,
+  getSeriesTimeMs,
+  type GlucoseSeries,
+  limitWeightBefore,
+  MAX_SERIES_MGDL,
+  SERIES_FLAGS,
+} from '@/domain/statistics/series';
 import { TRENDS } from '@/domain/trend';
 import { convertMgdlToMmol, roundToMgdl } from '@/domain/units';
 
@@ -23,7 +30,7 @@ export interface ReadingDay {
 }
 
 type Runs<Value> = [startIndex: number, value: Value][];
-type SeriesLine = [number[], number[], number[], Runs<number>, Runs<number>];
+export type SeriesLine = [number[], number[], number[], Runs<number>, Runs<number>];
 
 const NO_TREND = '-';
 
@@ -42,14 +49,17 @@ function appendRun<Value>(runs: Runs<Value>, index: number, value: Value): void 
   if (runs.length === 0 || runs[runs.length - 1]![1] !== value) runs.push([index, value]);
 }
 
-function fillRuns<
-  Value,
-  Column extends { fill(value: Value, start: number, end?: number): Column },
->(column: Column, runs: Runs<Value>): Column {
-  runs.forEach(([startIndex, value], runIndex) => {
-    column.fill(value, startIndex, runs[runIndex + 1]?.[0]);
+/** Each run fills `column` from `startIndex` plus its own index. The last one ends at `endIndex`. */
+function fillRuns<Value>(
+  column: { fill(value: Value, start: number, end: number): unknown },
+  runs: Runs<Value>,
+  startIndex: number,
+  endIndex: number,
+): void {
+  runs.forEach((run, runIndex) => {
+    const nextRun = runs[runIndex + 1];
+    column.fill(run[1], startIndex + run[0], nextRun ? startIndex + nextRun[0] : endIndex);
   });
-  return column;
 }
 
 function encodeReadings(readings: readonly SensorReading[]): string {
@@ -63,7 +73,7 @@ function encodeReadings(readings: readonly SensorReading[]): string {
   readings.forEach((reading, index) => {
     const valueMmol = getEffectiveMmol(reading.glucose);
     const valueMgdl = Math.min(roundToMgdl(valueMmol), MAX_SERIES_MGDL);
-    timesSeconds.push(reading.timeMs / SECOND_MS);
+    timesSeconds.push(convertToSeriesSeconds(reading.timeMs));
     valuesMgdl.push(valueMgdl);
     if (convertMgdlToMmol(valueMgdl) !== valueMmol) exactValuesMmol[index] = valueMmol;
     trends += reading.trend === null ? NO_TREND : TRENDS.indexOf(reading.trend);
@@ -79,38 +89,52 @@ function encodeReadings(readings: readonly SensorReading[]): string {
   return `${JSON.stringify(seriesLine)}\n${JSON.stringify(detailLine)}`;
 }
 
-function decodeSeriesLine(line: string): GlucoseSeries {
-  const [times, values, weights, offsetRuns, flagRuns] = JSON.parse(line) as SeriesLine;
-  const { length } = times;
-  const series: GlucoseSeries = {
-    length,
-    timesSeconds: new Float64Array(times),
-    valuesMgdl: new Uint16Array(values),
-    weights: new Uint16Array(weights),
-    offsetsMinutes: fillRuns(new Int16Array(length), offsetRuns),
-    flags: fillRuns(new Uint8Array(length), flagRuns),
-  };
-  // For an element that is not a number, an integer array stores 0 and a float array NaN.
-  if (
-    series.valuesMgdl.length !== length ||
-    series.weights.length !== length ||
-    series.valuesMgdl.includes(0) ||
-    series.timesSeconds.includes(NaN)
-  ) {
-    throw new Error(`Invalid reading columns; expected ${length} numbers in each`);
+/** Parses the first line of `text`. */
+export function parseSeriesLine(text: string): SeriesLine {
+  const line = JSON.parse(text.split('\n', 1)[0]!) as SeriesLine;
+  const [times, values, weights, offsetRuns, flagRuns] = line;
+  // Math.min returns NaN for an element that is not a number, and checks a column in one call.
+  const isValid =
+    values.length === times.length &&
+    weights.length === times.length &&
+    Math.min(...values) >= 1 &&
+    !Number.isNaN(Math.min(...times)) &&
+    offsetRuns.every(Array.isArray) &&
+    flagRuns.every(Array.isArray);
+  if (!isValid)
+    throw new Error(`Invalid reading columns; expected ${times.length} numbers in each`);
+  return line;
+}
+
+/** `lines` belong to ascending days. */
+export function joinSeriesLines(lines: readonly SeriesLine[]): GlucoseSeries {
+  const series = allocateSeries(lines.reduce((total, line) => total + line[0].length, 0));
+  let startIndex = 0;
+  for (const [times, values, weights, offsetRuns, flagRuns] of lines) {
+    if (times.length === 0) continue;
+    const endIndex = startIndex + times.length;
+    series.timesSeconds.set(times, startIndex);
+    series.valuesMgdl.set(values, startIndex);
+    series.weights.set(weights, startIndex);
+    fillRuns(series.offsetsMinutes, offsetRuns, startIndex, endIndex);
+    fillRuns(series.flags, flagRuns, startIndex, endIndex);
+    limitWeightBefore(series, startIndex);
+    startIndex = endIndex;
   }
   return series;
 }
 
 function decodeReadings(seriesLine: string, detailLine = ''): SensorReading[] {
-  const { length, timesSeconds, offsetsMinutes, valuesMgdl, flags } = decodeSeriesLine(seriesLine);
+  const series = joinSeriesLines([parseSeriesLine(seriesLine)]);
+  const { length, offsetsMinutes, valuesMgdl, flags } = series;
   const details = detailLineSchema.parse(JSON.parse(detailLine));
-  const origins = fillRuns(new Array<string>(length).fill(''), details.originRuns);
+  const origins = new Array<string>(length).fill('');
+  fillRuns(origins, details.originRuns, 0, length);
   return origins.map((origin, index) => {
     const exactMmol = details.exactValuesMmol[index];
     const externalId = details.externalIds[index];
     return {
-      timeMs: timesSeconds[index]! * SECOND_MS,
+      timeMs: getSeriesTimeMs(series, index),
       offsetMinutes: offsetsMinutes[index]!,
       glucose: createGlucoseValue(
         typeof exactMmol === 'number' ? exactMmol : convertMgdlToMmol(valuesMgdl[index]!),
@@ -135,8 +159,4 @@ export function decodeReadingDay(text: string): ReadingDay {
     deletedReadings:
       deletedSeriesLine === undefined ? [] : decodeReadings(deletedSeriesLine, deletedDetailLine),
   };
-}
-
-export function decodeDaySeries(text: string): GlucoseSeries {
-  return decodeSeriesLine(text.slice(0, text.indexOf('\n')));
 }

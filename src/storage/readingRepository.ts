@@ -2,11 +2,7 @@ import { getEffectiveMgdl } from '@/domain/glucose';
 import { DUPLICATE_WINDOW_MS, ReadingSet, type SensorReading } from '@/domain/readings';
 import { WritableState } from '@/domain/state';
 import { groupItems } from '@/domain/statistics/aggregates';
-import {
-  concatenateSeries,
-  type GlucoseSeries,
-  selectSeriesRange,
-} from '@/domain/statistics/series';
+import { type GlucoseSeries, selectSeriesRange } from '@/domain/statistics/series';
 import {
   compareByTime,
   getLocalDayIndex,
@@ -17,10 +13,12 @@ import {
 
 import { DayTable } from './dayTable';
 import {
-  decodeDaySeries,
   decodeReadingDay,
   encodeReadingDay,
+  joinSeriesLines,
+  parseSeriesLine,
   type ReadingDay,
+  type SeriesLine,
 } from './readingCodec';
 import type { RecordStore, WriteOptions } from './recordStore';
 
@@ -78,12 +76,12 @@ export class ReadingRepository {
 
   /** Reads only the columns that statistics need; far faster than `listInRange`. */
   readSeries({ startMs, endMs }: TimeRange): GlucoseSeries {
-    const parts: GlucoseSeries[] = [];
+    const lines: SeriesLine[] = [];
     for (let dayIndex = getUtcDayIndex(startMs); dayIndex <= getUtcDayIndex(endMs); dayIndex++) {
-      const part = this.records.read(this.days.getKey(dayIndex), decodeDaySeries);
-      if (part) parts.push(part);
+      const line = this.records.read(this.days.getKey(dayIndex), parseSeriesLine);
+      if (line) lines.push(line);
     }
-    return selectSeriesRange(concatenateSeries(parts), { startMs, endMs });
+    return selectSeriesRange(joinSeriesLines(lines), { startMs, endMs });
   }
 
   /** The `readings` that duplicate no stored reading, deleted reading or earlier element. */

@@ -5,14 +5,13 @@ import { formatCount, type Formatter } from '../formatter';
 import { classifyGlucose, getEffectiveMgdl, type TargetRange } from '../glucose';
 import { formatMgdl, formatMgdlSpan } from '../statistics/descriptions';
 import type { Percentiles, ProfileHour } from '../statistics/hourlyProfile';
-import { getSeriesGlucose, type GlucoseSeries } from '../statistics/series';
+import { getSeriesGlucose, getSeriesTimeMs, type GlucoseSeries } from '../statistics/series';
 import {
   DAY_MS,
   getLocalDayIndex,
   getLocalMinuteOfDay,
   HOUR_MS,
   MINUTE_MS,
-  SECOND_MS,
   type ZonedTime,
 } from '../time';
 import { type Chart, createTimeLabel, type Label, type Shape, type Size } from './drawing';
@@ -160,7 +159,7 @@ export function drawDayThumbnail(
   for (let index = 0; index < series.length; index++) {
     if (index % stride !== 0 && series.valuesMgdl[index]! >= target.lowMgdl) continue;
     const timeMs = getTimeOfDayMs({
-      timeMs: series.timesSeconds[index]! * SECOND_MS,
+      timeMs: getSeriesTimeMs(series, index),
       offsetMinutes: series.offsetsMinutes[index]!,
     });
     points.push({ timeMs, offsetMinutes: 0, glucose: getSeriesGlucose(series, index) });

@@ -1,6 +1,6 @@
 import type { GlucoseValue, TargetRange } from '../glucose';
-import { compareByTime, MINUTE_MS, SECOND_MS, type ZonedTime } from '../time';
-import { getSeriesGlucose, type GlucoseSeries, SERIES_FLAGS } from './series';
+import { compareByTime, MINUTE_MS, type ZonedTime } from '../time';
+import { getSeriesGlucose, getSeriesTimeMs, type GlucoseSeries, SERIES_FLAGS } from './series';
 
 export const EPISODE_MINUTES = 15;
 /** Longer than one missed reading of a 15-minute sensor. */
@@ -110,7 +110,7 @@ export function findEpisodesOfKind(
   const runs = findRunsBeyondTarget(series, kind, target);
   return mergeEpisodeRuns(series, runs, minimumMinutes).map((run) => ({
     kind,
-    timeMs: series.timesSeconds[run.firstIndex]! * SECOND_MS,
+    timeMs: getSeriesTimeMs(series, run.firstIndex),
     offsetMinutes: series.offsetsMinutes[run.firstIndex]!,
     durationMs: measureMinutes(series, run) * MINUTE_MS,
     extreme: getSeriesGlucose(series, findExtremeIndex(series, run, kind)),

@@ -7,7 +7,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 import { listIntegers } from './aggregates';
 import { STANDARD_TARGET } from './goals';
 import { calculateHourlyProfile } from './hourlyProfile';
-import type { GlucoseSeries } from './series';
+import { getSeriesTimeMs, type GlucoseSeries } from './series';
 import { summarizeGlucose } from './summary';
 
 const START_MS = Date.parse('2026-06-01T00:00:00Z');
@@ -37,7 +37,7 @@ function calculateNaivePercentiles(series: GlucoseSeries, hour: number) {
   const dates = new Set<string>();
   series.valuesMgdl.forEach((valueMgdl, index) => {
     const localDate = new Date(
-      (series.timesSeconds[index]! + series.offsetsMinutes[index]! * 60) * 1000,
+      getSeriesTimeMs(series, index) + series.offsetsMinutes[index]! * 60_000,
     );
     if (localDate.getUTCHours() !== hour) return;
     dates.add(localDate.toISOString().slice(0, 10));

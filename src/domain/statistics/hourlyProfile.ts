@@ -1,6 +1,6 @@
 import type { TargetRange } from '../glucose';
 import { listIntegers } from './aggregates';
-import { type GlucoseSeries, MAX_SERIES_MGDL } from './series';
+import { type GlucoseSeries, MAX_SERIES_MGDL, SERIES_EPOCH_DAY_INDEX } from './series';
 import { type GlucoseSummary, summarizeDistribution, type WeightedValues } from './summary';
 
 export const MIN_PROFILE_DAY_COUNT = 5;
@@ -62,8 +62,9 @@ function buildHourHistograms(series: GlucoseSeries): HourHistogram[] {
     }
     readingsPerHour = lastIndex - index + 1;
 
-    const dayIndex = Math.floor(hourIndex / 24);
-    const histogram = histograms[hourIndex - dayIndex * 24]!;
+    const seriesDay = Math.floor(hourIndex / 24);
+    const dayIndex = SERIES_EPOCH_DAY_INDEX + seriesDay;
+    const histogram = histograms[hourIndex - seriesDay * 24]!;
     const { weightsByMgdl, dayIndexes } = histogram;
     let hourWeight = 0;
     for (; index <= lastIndex; index++) {

@@ -1,8 +1,9 @@
 import type { GlucoseValue } from '../glucose';
-import { MINUTE_MS, SECOND_MS } from '../time';
+import { MINUTE_MS } from '../time';
 import {
   findSeriesIndex,
   getSeriesGlucose,
+  getSeriesTimeMs,
   type GlucoseSeries,
   type GlucoseSources,
 } from './series';
@@ -16,9 +17,11 @@ const SAME_MOMENT_MINUTES = 5;
 function findNearestGlucose(series: GlucoseSeries, timeMs: number, maxMinutesAfter: number) {
   const nextIndex = findSeriesIndex(series, timeMs);
   const minutesAfter =
-    ((series.timesSeconds[nextIndex] ?? Infinity) * SECOND_MS - timeMs) / MINUTE_MS;
+    nextIndex < series.length
+      ? (getSeriesTimeMs(series, nextIndex) - timeMs) / MINUTE_MS
+      : Infinity;
   const minutesBefore =
-    (timeMs - (series.timesSeconds[nextIndex - 1] ?? -Infinity) * SECOND_MS) / MINUTE_MS;
+    nextIndex > 0 ? (timeMs - getSeriesTimeMs(series, nextIndex - 1)) / MINUTE_MS : Infinity;
   if (minutesAfter <= maxMinutesAfter && minutesAfter < minutesBefore) {
     return getSeriesGlucose(series, nextIndex);
   }

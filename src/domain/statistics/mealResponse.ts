@@ -1,6 +1,6 @@
 import { type Entry, type EntryOf, filterEntries } from '../entries';
 import { getEffectiveMgdl, type GlucoseValue } from '../glucose';
-import { MINUTE_MS, SECOND_MS, type TimeRange } from '../time';
+import { MINUTE_MS, type TimeRange } from '../time';
 import { calculateMedian, calculateSum } from './aggregates';
 import {
   findGlucoseAfterMeal,
@@ -11,6 +11,7 @@ import {
 import { PAIRING_WINDOW_MS } from './ratio';
 import {
   getSeriesGlucose,
+  getSeriesTimeMs,
   type GlucoseSource,
   type GlucoseSources,
   selectSeriesRange,
@@ -77,8 +78,8 @@ export function calculateMealResponse(
     ...getMealResponseRange(meal.timeMs),
     endMs,
   });
-  const points = Array.from(series.timesSeconds, (timeSeconds, index) => ({
-    minutes: (timeSeconds * SECOND_MS - meal.timeMs) / MINUTE_MS,
+  const points = Array.from({ length: series.length }, (_, index) => ({
+    minutes: (getSeriesTimeMs(series, index) - meal.timeMs) / MINUTE_MS,
     glucose: getSeriesGlucose(series, index),
   }));
   const laterPoints = points.filter((point) => point.minutes > 0);

@@ -4,7 +4,7 @@ import {
   type GlucoseFlag,
   type GlucoseValue,
 } from '../glucose';
-import { SECOND_MS, type TimeRange, type ZonedTime } from '../time';
+import { DAY_MS, SECOND_MS, type TimeRange, type ZonedTime } from '../time';
 import { convertMgdlToMmol } from '../units';
 
 /** `GlucoseSeries.flags` holds indexes into this list. The order is part of the stored format. */
@@ -13,9 +13,17 @@ export const SERIES_FLAGS: readonly GlucoseFlag[] = ['normal', 'belowRange', 'ab
 /** No sensor reports this much. A larger stored value counts as this one in a sensor series. */
 export const MAX_SERIES_MGDL = 1000;
 
+/**
+ * Series times count from 2020-01-01 UTC, which is part of the stored format. They then have nine
+ * digits, and JSON.parse reads those three times faster than the ten digits of Unix time.
+ */
+export const SERIES_EPOCH_DAY_INDEX = 18_262;
+const SERIES_EPOCH_MS = SERIES_EPOCH_DAY_INDEX * DAY_MS;
+
 /** Glucose readings as columns of equal length, ascending by time. The input of all statistics. */
 export interface GlucoseSeries {
   length: number;
+  /** Since the series epoch. `getSeriesTimeMs` gives Unix time. */
   timesSeconds: Float64Array;
   offsetsMinutes: Int16Array;
   /** Integer mg/dL; the device's limit for an out-of-range reading. */
@@ -29,6 +37,14 @@ export type GlucoseSource = 'sensor' | 'manual';
 
 /** The two sources are never mixed in one figure, because their weights differ. */
 export type GlucoseSources = Record<GlucoseSource, GlucoseSeries>;
+
+export function convertToSeriesSeconds(timeMs: number): number {
+  return Math.floor((timeMs - SERIES_EPOCH_MS) / SECOND_MS);
+}
+
+export function getSeriesTimeMs(series: GlucoseSeries, index: number): number {
+  return SERIES_EPOCH_MS + series.timesSeconds[index]! * SECOND_MS;
+}
 
 export function allocateSeries(length: number): GlucoseSeries {
   return {
@@ -49,17 +65,19 @@ function copySeries(source: GlucoseSeries, target: GlucoseSeries, targetIndex: n
   target.weights.set(source.weights, targetIndex);
 }
 
-/** Joins consecutive sensor series. The last reading of a part counts until the next part. */
-export function concatenateSeries(parts: readonly GlucoseSeries[]): GlucoseSeries {
+/** Where two parts of a series meet at `index`, the earlier one counts only until the later one. */
+export function limitWeightBefore({ timesSeconds, weights }: GlucoseSeries, index: number): void {
+  if (index === 0) return;
+  const spacingSeconds = timesSeconds[index]! - timesSeconds[index - 1]!;
+  weights[index - 1] = Math.min(weights[index - 1]!, spacingSeconds);
+}
+
+function concatenateSeries(parts: readonly GlucoseSeries[]): GlucoseSeries {
   const series = allocateSeries(parts.reduce((total, part) => total + part.length, 0));
-  const { timesSeconds, weights } = series;
   let startIndex = 0;
-  for (const part of parts) {
+  for (const part of parts.filter(({ length }) => length > 0)) {
     copySeries(part, series, startIndex);
-    if (startIndex > 0 && part.length > 0) {
-      const spacingSeconds = timesSeconds[startIndex]! - timesSeconds[startIndex - 1]!;
-      weights[startIndex - 1] = Math.min(weights[startIndex - 1]!, spacingSeconds);
-    }
+    limitWeightBefore(series, startIndex);
     startIndex += part.length;
   }
   return series;
@@ -83,7 +101,7 @@ export function findSeriesIndex(series: GlucoseSeries, timeMs: number): number {
   let highIndex = series.length;
   while (lowIndex < highIndex) {
     const middleIndex = (lowIndex + highIndex) >>> 1;
-    if (series.timesSeconds[middleIndex]! * SECOND_MS < timeMs) lowIndex = middleIndex + 1;
+    if (getSeriesTimeMs(series, middleIndex) < timeMs) lowIndex = middleIndex + 1;
     else highIndex = middleIndex;
   }
   return lowIndex;
@@ -108,8 +126,9 @@ export function splitSeriesByLocalDay(series: GlucoseSeries): Map<number, Glucos
   let startIndex = 0;
   while (startIndex < length) {
     const offsetMinutes = offsetsMinutes[startIndex]!;
-    const dayIndex = Math.floor((timesSeconds[startIndex]! + offsetMinutes * 60) / 86_400);
-    const dayEndSeconds = (dayIndex + 1) * 86_400 - offsetMinutes * 60;
+    const seriesDay = Math.floor((timesSeconds[startIndex]! + offsetMinutes * 60) / 86_400);
+    const dayIndex = SERIES_EPOCH_DAY_INDEX + seriesDay;
+    const dayEndSeconds = (seriesDay + 1) * 86_400 - offsetMinutes * 60;
     let endIndex = startIndex + 1;
     while (offsetsMinutes[endIndex] === offsetMinutes && timesSeconds[endIndex]! < dayEndSeconds) {
       endIndex++;
@@ -129,7 +148,7 @@ export function createManualSeries(
   const series = allocateSeries(readings.length);
   series.weights.fill(1);
   readings.forEach((reading, index) => {
-    series.timesSeconds[index] = Math.floor(reading.timeMs / SECOND_MS);
+    series.timesSeconds[index] = convertToSeriesSeconds(reading.timeMs);
     series.offsetsMinutes[index] = reading.offsetMinutes;
     series.valuesMgdl[index] = getEffectiveMgdl(reading.glucose);
     series.flags[index] = SERIES_FLAGS.indexOf(reading.glucose.flag);

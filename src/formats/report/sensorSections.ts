@@ -10,10 +10,10 @@ import {
 import { type Episode, EPISODE_MINUTES, type EpisodeKind } from '@/domain/statistics/episodes';
 import { hasPercentiles, MIN_PROFILE_DAY_COUNT } from '@/domain/statistics/hourlyProfile';
 import type { Insights } from '@/domain/statistics/insights';
-import { allocateSeries, splitSeriesByLocalDay } from '@/domain/statistics/series';
+import { allocateSeries, getSeriesTimeMs, splitSeriesByLocalDay } from '@/domain/statistics/series';
 import { formatRangePercent, summarizeGlucose } from '@/domain/statistics/summary';
 import { getEffectiveMgdl } from '@/domain/glucose';
-import { getLocalDayIndex, SECOND_MS } from '@/domain/time';
+import { getLocalDayIndex } from '@/domain/time';
 
 import { buildMarkup, type MarkupValue, renderNote, renderTable } from './markup';
 import { renderChart, renderSvg, splitIntoRows } from './reportCharts';
@@ -73,7 +73,7 @@ function getFirstRecentDay({ period }: Insights): number {
 /** After travel, the first reading's own date can lie before the period. */
 function getFirstSensorDay({ period, sources: { sensor } }: Insights): number {
   const dayIndex = getLocalDayIndex({
-    timeMs: sensor.timesSeconds[0]! * SECOND_MS,
+    timeMs: getSeriesTimeMs(sensor, 0),
     offsetMinutes: sensor.offsetsMinutes[0]!,
   });
   return Math.max(period.firstDayIndex, dayIndex);
