@@ -200,6 +200,29 @@ describe('startUpdates', () => {
     expect(pager.pages.getState()).toMatchObject({ status: 'loading', days: { length: 90 } });
   });
 
+  it('keeps its pages when it starts again and nothing has changed', async () => {
+    const { pager } = await openPager(buildDailyMeals(3));
+    const stopUpdates = pager.startUpdates();
+    stopUpdates();
+    const pages = pager.pages.getState();
+
+    pager.startUpdates();
+
+    expect(pager.pages.getState()).toBe(pages);
+  });
+
+  it('shows a change that was made while it was stopped', async () => {
+    const { services, pager } = await openPager([]);
+    const meal = buildEntry('meal');
+    const stopUpdates = pager.startUpdates();
+    stopUpdates();
+    services.diary.addEntries([meal]);
+
+    pager.startUpdates();
+
+    expect(listEntryIds(pager)).toEqual([meal.id]);
+  });
+
   it('ignores changes after it is stopped', async () => {
     const { services, pager } = await openPager([]);
     const stopUpdates = pager.startUpdates();

@@ -32,6 +32,8 @@ export class DiaryPager {
   private scan: Scan;
   private targetRowCount = PAGE_ROW_COUNT;
   private isStopped = false;
+  /** The state of each source when updates stopped; null before the first start. */
+  private statesAtStop: unknown[] | null = null;
 
   /** Reads the first slice, normally the whole first page, without listing the stored keys. */
   constructor(
@@ -46,16 +48,20 @@ export class DiaryPager {
     this.readSlice();
   }
 
-  /** Reloads the pages now and after each change, until the returned function is called. */
+  /** Keeps the pages current, until the returned function is called. */
   startUpdates(): Unsubscribe {
     const { diary, profile } = this.context;
     const sources: ReadableState<unknown>[] = [diary.entryChanges];
     if (includesSensorRows(this.filter)) sources.push(diary.readingChanges, profile.state);
     const unsubscribers = sources.map((source) => source.subscribe(() => void this.reloadPages()));
     this.isStopped = false;
-    void this.reloadPages();
+    const isCurrent =
+      this.pages.getState().status !== 'loading' &&
+      this.statesAtStop?.every((state, index) => state === sources[index]?.getState());
+    if (!isCurrent) void this.reloadPages();
     return () => {
       this.isStopped = true;
+      this.statesAtStop = sources.map((source) => source.getState());
       for (const unsubscribe of unsubscribers) unsubscribe();
     };
   }
