@@ -50,10 +50,10 @@ function getEntryVersionMs(file: ParsedFile): number {
 /** Keeps one of the readings that several uploaders stored for the same measurement. */
 function removeRepeatedUploads(readings: readonly SensorReading[]): readonly SensorReading[] {
   if (readings.every(({ origin }) => origin === readings[0]!.origin)) return readings;
-  const seenReadings = new ReadingSet();
+  const knownReadings = new ReadingSet();
   return readings.filter((reading) => {
-    if (seenReadings.has(reading)) return false;
-    seenReadings.add(reading);
+    if (knownReadings.has(reading)) return false;
+    knownReadings.add(reading);
     return true;
   });
 }

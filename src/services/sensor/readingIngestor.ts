@@ -70,8 +70,8 @@ export class ReadingIngestor {
       this.context.repository.readings.addReadings(allReadings);
     } catch (error) {
       this.context.adapters.logError('store readings', error);
-      const keptReadings = removeDuplicates(allReadings).slice(-MAX_UNSAVED_READING_COUNT);
-      this.sensorState.unsavedReadings.setState(keptReadings);
+      const retryReadings = removeDuplicates(allReadings).slice(-MAX_UNSAVED_READING_COUNT);
+      this.sensorState.unsavedReadings.setState(retryReadings);
       return false;
     }
     if (unsavedReadings.length > 0) this.sensorState.unsavedReadings.setState([]);
