@@ -9,6 +9,7 @@ const BROWSER_STYLES = `
   * { scrollbar-width: none; }
   /* Fields draw their own focus border. */
   input, textarea { outline: none !important; min-width: 0; }
+  textarea { resize: none !important; }
   /* heroui animates the thumb's \`start\` style, which a browser ignores. */
   [role=switch] .switch__thumb { left: 2px !important; transition: left 150ms; }
   [role=switch][aria-checked=true] .switch__thumb { left: calc(100% - 26px) !important; }

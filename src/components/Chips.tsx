@@ -1,7 +1,7 @@
 import { Chip as HeroChip } from 'heroui-native/chip';
 import { cn } from 'heroui-native/utils';
-import { useRef, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useWindowDimensions, View, type LayoutRectangle, type ViewProps } from 'react-native';
 // This ScrollView takes part in gesture handling, so it also scrolls inside a sheet on Android.
 import { ScrollView } from 'react-native-gesture-handler';
 import { PillBackground } from './PillBackground';
@@ -60,7 +60,7 @@ export function ChipRow({ children }: { children: ReactNode }) {
   return <ScrollView {...SCROLL_PROPS}>{children}</ScrollView>;
 }
 
-/** A scrolling row of chips, of which one is selected. It opens scrolled to the selection. */
+/** A scrolling row of chips, of which one is selected. It scrolls to centre the selection. */
 export function FilterChips<Value extends string | number | null>({
   options,
   value,
@@ -68,10 +68,17 @@ export function FilterChips<Value extends string | number | null>({
   accessibilityLabel,
 }: SelectionProps<Value>) {
   const scrollRef = useRef<ScrollView>(null);
+  const chipLayoutsRef = useRef(new Map<Value, LayoutRectangle>());
+  const { width: windowWidth } = useWindowDimensions();
 
-  function revealChip(chipX: number) {
-    scrollRef.current?.scrollTo({ x: Math.max(0, chipX - 8 * SCREEN_PADDING), animated: false });
-  }
+  const centerSelectedChip = useCallback(() => {
+    const layout = chipLayoutsRef.current.get(value);
+    if (!layout) return;
+    const chipCenterX = SCREEN_PADDING + layout.x + layout.width / 2;
+    scrollRef.current?.scrollTo({ x: Math.max(0, chipCenterX - windowWidth / 2), animated: false });
+  }, [value, windowWidth]);
+
+  useEffect(() => centerSelectedChip(), [centerSelectedChip]);
 
   return (
     <ScrollView ref={scrollRef} {...SCROLL_PROPS}>
@@ -84,7 +91,8 @@ export function FilterChips<Value extends string | number | null>({
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
             onLayout={({ nativeEvent }) => {
-              if (option.value === value) revealChip(nativeEvent.layout.x);
+              chipLayoutsRef.current.set(option.value, nativeEvent.layout);
+              if (option.value === value) centerSelectedChip();
             }}
           />
         ))}

@@ -1,22 +1,25 @@
 import { Dialog } from 'heroui-native/dialog';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { resolveConfirmation, useOverlayStore } from './overlays';
 import { SurfaceContext } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 
-const MAX_TEXT_HEIGHT_FRACTION = 0.5;
+const MIN_VERTICAL_MARGIN = 16;
 const CONTENT_ANIMATION = { entering: FadeIn.duration(150), exiting: FadeOut.duration(100) };
 
 /** Renders the dialog of `requestConfirmation`. */
 export function ConfirmationDialog() {
   const confirmation = useOverlayStore((state) => state.confirmation);
   const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   useAnnouncement(confirmation?.title);
   if (!confirmation) return null;
   const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive } = confirmation;
   const { alternativeAction } = confirmation;
+  const verticalMargin = Math.max(MIN_VERTICAL_MARGIN, insets.top, insets.bottom);
   return (
     <Dialog isOpen onOpenChange={() => resolveConfirmation(false)}>
       {/* A full-window overlay would appear above the app lock. */}
@@ -27,10 +30,11 @@ export function ConfirmationDialog() {
           onAccessibilityEscape={() => resolveConfirmation(false)}
           animation={CONTENT_ANIMATION}
           className="gap-5 border border-separator"
+          style={{ maxHeight: height - 2 * verticalMargin }}
         >
           <ScrollView
             alwaysBounceVertical={false}
-            style={{ maxHeight: height * MAX_TEXT_HEIGHT_FRACTION }}
+            persistentScrollbar
             contentContainerClassName="gap-1.5"
           >
             <Dialog.Title maxFontSizeMultiplier={1.6} className="text-xl font-bold">

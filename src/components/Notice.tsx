@@ -50,7 +50,7 @@ export function Notice({ kind = 'info', title, message, icon, action }: NoticePr
           <Pressable
             role="button"
             onPress={() => action.onPress()}
-            className="-mb-2.5 min-h-11 justify-center self-start active:opacity-60"
+            className="-mb-2.5 min-h-11 justify-center self-start py-2.5 active:opacity-60"
           >
             <Text variant="label" className="font-semibold underline">
               {action.label}

@@ -47,7 +47,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={option.accessibilityLabel ?? option.label}
             className={cn(
               'min-h-11 items-stretch px-1 py-1',
-              isLargeText ? 'grow basis-1/2' : 'flex-1',
+              isLargeText ? 'max-w-full min-w-1/2 grow' : 'flex-1',
             )}
           >
             <View

@@ -16,7 +16,7 @@ export const SKIP_REASONS = {
   conflictingDose: { isFault: false, label: 'Pen or pump total differs from its parts' },
   notGrams: { isFault: false, label: 'Carbohydrates not in grams' },
   noValue: { isFault: false, label: 'No value or amount' },
-  zeroAmount: { isFault: false, label: 'Amount of 0' },
+  zeroAmount: { isFault: false, label: 'Amount is zero' },
   statusCode: { isFault: false, label: 'Sensor status code, not a reading' },
   unsupportedType: { isFault: false, label: 'Not something Evenday records' },
 } as const;

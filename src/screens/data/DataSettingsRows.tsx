@@ -11,7 +11,7 @@ import { useBackupStatus } from './hooks/useBackupStatus';
 
 export function DataSettingsRows() {
   const navigation = useAppNavigation();
-  const { summary, isDue } = useBackupStatus();
+  const { summary, isDue, hasBackup } = useBackupStatus();
   return (
     <>
       <SettingsLinkRow
@@ -28,7 +28,7 @@ export function DataSettingsRows() {
       <SettingsLinkRow
         icon={Archive}
         title="Back up"
-        description={isDue ? `${summary} · time for a new one` : summary}
+        description={isDue && hasBackup ? `${summary} · time for a new one` : summary}
         descriptionTone={isDue ? 'high' : undefined}
         onPress={() => navigation.navigate('Backup')}
       />

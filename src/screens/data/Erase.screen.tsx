@@ -62,7 +62,7 @@ export function EraseScreen() {
         icon={Trash}
         tone="danger"
         title="This cannot be undone"
-        message="Evenday returns to its first launch. Alerts and reminders stop."
+        message="Evenday starts again with an empty diary. Alerts and reminders stop."
       />
       <Notice
         kind={hasBackup ? 'info' : 'warning'}

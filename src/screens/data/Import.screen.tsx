@@ -52,7 +52,7 @@ export function ImportScreen() {
             <HeadlineCard
               icon={Download}
               title="Bring your history with you"
-              message="You see what will be added first, and you can undo it later."
+              message="Check what a file adds before you import it. You can undo it later."
             />
           )}
           <PastImports onUndo={undoImport} />

@@ -23,7 +23,7 @@ export function LowTreatmentScreen() {
       footer={<Button label="Save" onPress={handleSubmit(saveTreatment)} />}
     >
       <Text tone="muted" className="px-3 py-1">
-        What do you usually take for a low? While your glucose is low, Today logs it with one tap.
+        What do you usually take for a low? During a low, you can log it from Today with one tap.
       </Text>
       <LowTreatmentFields control={control} autoFocus={isFirstUse} />
       <Text variant="caption" className="px-3">

@@ -19,5 +19,5 @@ export const HEALTH_METRICS: Record<
   bloodPressure: { label: 'Blood pressure', icon: ENTRY_TYPE_APPEARANCE.bloodPressure.icon },
   glucose: { label: 'Glucose', icon: ENTRY_TYPE_APPEARANCE.glucose.icon },
   insulin: { label: 'Insulin', icon: ENTRY_TYPE_APPEARANCE.insulin.icon },
-  carbs: { label: 'Carbohydrates', icon: ENTRY_TYPE_APPEARANCE.meal.icon },
+  carbs: { label: 'Carbs', icon: ENTRY_TYPE_APPEARANCE.meal.icon },
 };

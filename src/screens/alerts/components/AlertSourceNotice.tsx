@@ -14,7 +14,7 @@ export function AlertSourceNotice() {
     return (
       <Notice
         title="Alerts need a sensor"
-        message="Finger pricks and imported readings never alert."
+        message="Finger pricks and imported readings do not trigger alerts."
         action={{ label: 'Connect a sensor', onPress: () => navigation.navigate('Sensor') }}
       />
     );

@@ -26,7 +26,7 @@ export function ImportPreview({ plan, fileName }: { plan: ImportPlan; fileName: 
       {skippedRows.some(({ reason }) => SKIP_REASONS[reason].isFault) && (
         <Notice
           kind="warning"
-          message="Part of this file cannot be used. See what is left out below."
+          message="Part of this file cannot be used. The reasons are listed below."
         />
       )}
       {plan.days.length === 0 ? (

@@ -36,7 +36,7 @@ export function DiaryEmptyState({ filter, onClearFilter }: DiaryEmptyStateProps)
       <EmptyState
         icon={CalendarSearch}
         title="Nothing logged for this filter"
-        message="Nothing matches on or before this date."
+        message="Try a later date, or show your whole diary."
         action={showAllAction}
       />
     );

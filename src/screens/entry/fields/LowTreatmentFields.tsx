@@ -24,7 +24,7 @@ export function LowTreatmentFields({ control, autoFocus }: LowTreatmentFieldsPro
         control={control}
         name="name"
         label="Name (optional)"
-        placeholder="Juice, glucose tablets…"
+        placeholder="Juice, sweets…"
         maxLength={MAX_NAME_LENGTH}
       />
     </>

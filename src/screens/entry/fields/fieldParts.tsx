@@ -77,7 +77,9 @@ export function SwitchField({ name, label, description, offValues }: SwitchField
 export function ChoiceSection({ title, children }: { title: string; children: ReactNode }) {
   return (
     <View className="gap-0.5">
-      <Text variant="caption">{title}</Text>
+      <Text variant="caption" className="px-3">
+        {title}
+      </Text>
       {children}
     </View>
   );
