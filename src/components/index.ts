@@ -12,7 +12,7 @@ export { Icon, IconTile, type IconComponent } from './Icon';
 export { Logo } from './Logo';
 export { Notice } from './Notice';
 export { NumberField } from './NumberField';
-export { confirmDiscard, requestConfirmation, showToast } from './overlays';
+export { confirmDiscard, hideToast, requestConfirmation, showToast } from './overlays';
 export { ProgressBar } from './ProgressBar';
 export { Screen, ScreenLayout, TAB_CONTENT_BOTTOM_PADDING, TabScreen } from './Screen';
 export { SegmentedControl, type Option } from './SegmentedControl';

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 
-import { requestConfirmation } from '@/components';
+import { hideToast, requestConfirmation } from '@/components';
 import { FileRefusal } from '@/formats/text/fileRefusal';
 import type { PickedFile } from '@/platform/files/fileAccess';
 import { TaskCancellation, type TaskOptions } from '@/services/files/longTask';
@@ -86,6 +86,8 @@ export function useFileTask() {
   async function pickFile(): Promise<PickedFile | null> {
     if (isPickerOpenRef.current) return null;
     isPickerOpenRef.current = true;
+    // A remaining toast would cover the upper footer button of the file's preview.
+    hideToast();
     try {
       return await adapters.fileAccess.pickFile();
     } catch (error) {
