@@ -126,10 +126,25 @@ export function describeInRangeChange({ inRangePoints }: PeriodChange): string {
   );
 }
 
+/** "Low between 02:00 and 04:00". */
+export function describePatternHours(
+  { kind, startHour, endHour }: Pattern,
+  formatter: Formatter,
+): string {
+  return `${EPISODE_KIND_LABELS[kind]} between ${formatter.formatHour(startHour)} and ${formatter.formatHour(endHour)}`;
+}
+
+/** "4 of 14 nights". */
+export function describePatternFrequency({
+  endHour,
+  dayIndexes,
+  observedDayCount,
+}: Pattern): string {
+  const noun = endHour <= NIGHT_END_HOUR ? 'nights' : 'days';
+  return `${dayIndexes.length} of ${observedDayCount} ${noun}`;
+}
+
 /** "Low between 02:00 and 04:00 on 4 of 14 nights". */
 export function describePattern(pattern: Pattern, formatter: Formatter): string {
-  const { kind, startHour, endHour, dayIndexes, observedDayCount } = pattern;
-  const hours = `${formatter.formatHour(startHour)} and ${formatter.formatHour(endHour)}`;
-  const noun = endHour <= NIGHT_END_HOUR ? 'nights' : 'days';
-  return `${EPISODE_KIND_LABELS[kind]} between ${hours} on ${dayIndexes.length} of ${observedDayCount} ${noun}`;
+  return `${describePatternHours(pattern, formatter)} on ${describePatternFrequency(pattern)}`;
 }

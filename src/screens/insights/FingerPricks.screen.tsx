@@ -2,7 +2,6 @@ import Droplet from 'lucide-react-native/icons/droplet';
 
 import { Card, ChartCard, EmptyState, Screen, Text } from '@/components';
 import { GLUCOSE_CONTEXT_LABELS } from '@/domain/entryTypes';
-import { formatCount } from '@/domain/formatter';
 import { describeReadingSpan } from '@/domain/statistics/descriptions';
 import type { ReadingGroup } from '@/domain/statistics/manualReadings';
 import { MEAL_BLOCK_LABELS } from '@/domain/time';
@@ -27,7 +26,11 @@ function GroupList<Key extends string>({ groups, labels }: GroupListProps<Key>) 
         <FigureRow
           key={group.key}
           label={labels[group.key]}
-          explanation={`${formatCount(group.readingCount, 'reading')}, ${describeReadingSpan(group, formatter)}`}
+          explanation={
+            group.readingCount === 1
+              ? '1 reading'
+              : `${group.readingCount} readings, ${describeReadingSpan(group, formatter)}`
+          }
           value={formatter.formatGlucose(group.meanMmol)}
           unit={formatter.glucoseUnitLabel}
         />

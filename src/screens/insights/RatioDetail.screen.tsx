@@ -1,9 +1,12 @@
-import { Card, ChartCard, Screen, StatColumns, Text, ValueText } from '@/components';
+import Plus from 'lucide-react-native/icons/plus';
+
+import { Button, Card, ChartCard, Screen, StatColumns, Text, ValueText } from '@/components';
 import { formatCount, type Formatter } from '@/domain/formatter';
 import { formatMgdl, formatOptionalGlucose, formatRatio } from '@/domain/statistics/descriptions';
 import { type BlockRatio, MIN_PAIR_COUNT, type RatioPair } from '@/domain/statistics/ratio';
 import { getLocalDayIndex, MEAL_BLOCK_LABELS } from '@/domain/time';
 import { useAppNavigation, useRouteParams } from '@/navigation/navigation';
+import { openEntrySheet } from '@/stores/entrySheet.store';
 import { useFormatter } from '@/stores/useFormatter';
 
 import { FigureRow } from './components/FigureRow';
@@ -19,7 +22,8 @@ function describePairGlucose(
   const beforeText = `Before ${formatOptionalGlucose(before, formatter)}`;
   if (isFollowedByFood) return `${beforeText} · more food followed`;
   if (before === null && after === null) return 'No glucose readings';
-  return `${beforeText} · 3 h after ${formatOptionalGlucose(after, formatter)}`;
+  if (after === null) return `${beforeText} · no reading after`;
+  return `${beforeText} · 3 h after ${formatter.formatGlucoseValue(after)}`;
 }
 
 function OutcomeCard({ ratio: { outcome } }: { ratio: BlockRatio }) {
@@ -70,7 +74,18 @@ export function RatioDetailScreen() {
   const formatter = useFormatter();
   const ratio = useInsights().ratios.find((candidate) => candidate.block === block)!;
   return (
-    <Screen title={`${MEAL_BLOCK_LABELS[block]} ratio`}>
+    <Screen
+      title={`${MEAL_BLOCK_LABELS[block]} ratio`}
+      footer={
+        ratio.gramsPerUnit === null && (
+          <Button
+            icon={Plus}
+            label="Add a meal"
+            onPress={() => openEntrySheet({ mode: 'add', type: 'meal' })}
+          />
+        )
+      }
+    >
       <PeriodSelector />
       <Card className="gap-1">
         <Text variant="caption">{describePairCount(ratio)}</Text>

@@ -51,6 +51,7 @@ export function ReportScreen() {
       <Card>
         <TextField
           label="Name on the report (optional)"
+          placeholder="Full name"
           value={name}
           onChangeText={setName}
           maxLength={MAX_NAME_LENGTH}

@@ -34,7 +34,7 @@ function HourRow({ hour, percentiles }: Pick<ProfileHour, 'percentiles'> & { hou
   return (
     <FigureRow
       label={label}
-      explanation={`Half ${formatMgdlSpan(p25, p75, formatter)} · most ${formatMgdlSpan(p5, p95, formatter)}`}
+      explanation={`Half within ${formatMgdlSpan(p25, p75, formatter)}\nMost within ${formatMgdlSpan(p5, p95, formatter)}`}
       value={formatMgdl(p50, formatter)}
       unit={formatter.glucoseUnitLabel}
     />

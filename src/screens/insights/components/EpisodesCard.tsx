@@ -4,18 +4,20 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { View } from 'react-native';
 
 import { ChartCard, Divider, Icon, StatColumns, Text } from '@/components';
-import { describePattern } from '@/domain/statistics/descriptions';
+import { describePatternFrequency, describePatternHours } from '@/domain/statistics/descriptions';
 import type { SensorInsights } from '@/domain/statistics/glucoseInsights';
 import type { Pattern } from '@/domain/statistics/patterns';
 import { useFormatter } from '@/stores/useFormatter';
 
 export function PatternText({ pattern }: { pattern: Pattern }) {
+  const formatter = useFormatter();
   return (
     <View className="flex-row items-center gap-3">
       <Icon icon={Repeat} tone={pattern.kind} size={18} />
-      <Text variant="label" className="flex-1 font-normal">
-        {describePattern(pattern, useFormatter())}
-      </Text>
+      <View accessible className="flex-1">
+        <Text variant="label">{describePatternHours(pattern, formatter)}</Text>
+        <Text variant="caption">{`On ${describePatternFrequency(pattern)}`}</Text>
+      </View>
     </View>
   );
 }

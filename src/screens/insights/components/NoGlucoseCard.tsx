@@ -1,4 +1,5 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import { View } from 'react-native';
 
 import { Card, EmptyState } from '@/components';
 import type { Period } from '@/domain/statistics/period';
@@ -17,7 +18,9 @@ export function NoGlucoseCard({ period }: { period: Period }) {
           onPress: () => openEntrySheet({ mode: 'add', type: 'glucose' }),
         }}
       />
-      <ImportHistoryButton />
+      <View className="-mt-6">
+        <ImportHistoryButton />
+      </View>
     </Card>
   );
 }
