@@ -42,7 +42,7 @@ export function PanelButton({ label, onPress, isSelected }: PanelButtonProps) {
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
       onPress={() => void onPress()}
-      className={`min-h-11 justify-center rounded-xl px-3 active:opacity-60 ${background}`}
+      className={`min-h-11 max-w-full justify-center rounded-xl px-3 active:opacity-60 ${background}`}
     >
       <Text variant="label" tone={isSelected ? 'onAccent' : 'foreground'}>
         {label}

@@ -17,7 +17,7 @@ const PLATFORM_TEXTS = {
     watchName: 'Apple Watch',
     watchUnavailable: 'Install Evenday from the Watch app on your iPhone',
     watchFooter:
-      'Add the Glucose complication to a watch face. Apple limits how often it updates, so range changes go first. Always check the age of the reading.',
+      'Add the Glucose complication to a watch face. Apple limits how often it updates, so Evenday gives priority to a change of range. Always check the age of the reading.',
   },
   android: {
     activityFooter:

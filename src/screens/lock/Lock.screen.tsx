@@ -2,7 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useEffect } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 
-import { Button, IconTile, Notice, ScreenLayout, Text, useBackButton } from '@/components';
+import { Button, IconTile, Logo, Notice, ScreenLayout, Text, useBackButton } from '@/components';
 import { useServices } from '@/stores/ServicesContext';
 import { useServiceState } from '@/stores/useServiceState';
 
@@ -12,7 +12,7 @@ import { UNLOCK_METHODS } from './unlockMethods';
 export function PrivacyCover() {
   return (
     <View className="flex-1 items-center justify-center gap-5 bg-background">
-      <IconTile icon={Lock} size="large" />
+      <Logo />
       <Text variant="title">Evenday</Text>
     </View>
   );

@@ -43,8 +43,7 @@ export function RecoveryScreen({ application, problem }: RecoveryScreenProps) {
   async function startNewDiary() {
     const isConfirmed = await requestConfirmation({
       title: 'Start a new diary?',
-      message:
-        'Your earlier entries will not appear in it. If you have a backup file, you can restore it on the next screen.',
+      message: 'Your earlier entries will not appear in it. You can restore a backup afterwards.',
       confirmLabel: 'Start new diary',
       isDestructive: true,
     });

@@ -54,7 +54,7 @@ export function InsulinsScreen() {
         label="Search insulins"
         isLabelHidden
         icon={Search}
-        placeholder="Search"
+        placeholder="Search to add"
         autoCorrect={false}
         returnKeyType="search"
         clearButtonMode="while-editing"

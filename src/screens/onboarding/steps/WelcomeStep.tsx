@@ -32,7 +32,7 @@ export function WelcomeStep({ onNext }: { onNext: () => void }) {
         <SettingsRow
           icon={NotebookPen}
           iconTone="carbs"
-          title="Log in seconds"
+          title="Add entries in seconds"
           description="Glucose, meals, insulin and more"
         />
         <SettingsRow

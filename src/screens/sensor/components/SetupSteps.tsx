@@ -1,3 +1,4 @@
+import { cn } from 'heroui-native/utils';
 import { View } from 'react-native';
 
 import { Card, Text, useIsLargeText } from '@/components';
@@ -12,7 +13,12 @@ export function SetupSteps({ steps }: { steps: readonly string[] }) {
           key={step}
           className={isLargeText ? 'items-start gap-1' : 'flex-row items-start gap-3'}
         >
-          <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-surface-secondary px-2">
+          <View
+            className={cn(
+              'items-center justify-center rounded-full bg-surface-secondary',
+              isLargeText ? 'size-11' : 'min-h-7 min-w-7',
+            )}
+          >
             <Text variant="label" className="font-semibold">
               {index + 1}
             </Text>
