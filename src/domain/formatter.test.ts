@@ -25,8 +25,8 @@ describe('Formatter', () => {
     expect(formatter.formatNumber(1600.5, 2)).toBe('1.600,5');
   });
 
-  it('writes no sign for a change that rounds to zero', () => {
-    expect(createFormatter().formatGlucoseChange(-0.04)).toBe('0.0');
+  it('writes no direction for a change that rounds to zero', () => {
+    expect(createFormatter().formatGlucoseChange(-0.04)).toBe('±0.0');
   });
 
   it('converts HbA1c to mmol/mol', () => {

@@ -82,10 +82,11 @@ export class Formatter {
     return FLAG_PREFIXES[glucose.flag] + this.formatGlucose(getEffectiveMmol(glucose));
   }
 
-  /** "+0.3", "−0.1" or "0.0". */
+  /** "+0.3", "−0.1" or "±0.0": always signed, so that it is never read as a glucose value. */
   formatGlucoseChange(changeMmol: number): string {
     const text = this.formatGlucose(changeMmol);
-    return changeMmol > 0 && text !== this.formatGlucose(0) ? `+${text}` : text;
+    if (text === this.formatGlucose(0)) return `±${text}`;
+    return changeMmol > 0 ? `+${text}` : text;
   }
 
   formatWeight(weightKg: number): string {

@@ -73,11 +73,12 @@ export function GlucoseChart({ timeline, target, formatter, isLive = false }: Gl
         ))}
         {listHourTicks(range, timeZone).map(({ timeMs, hour }) => {
           const x = scales.getX(timeMs);
+          if (x < HALF_TIME_LABEL_WIDTH) return null;
           return (
             <AxisLabel
               key={timeMs}
               text={formatter.formatHour(hour)}
-              x={Math.max(x, HALF_TIME_LABEL_WIDTH)}
+              x={x}
               y={timeAxisTop + AXIS_LABEL_HEIGHT / 2}
             />
           );

@@ -1,5 +1,5 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components';
@@ -14,12 +14,12 @@ export function DayStepper({ dayIndex, lastDayIndex, onChange }: DayStepperProps
   return (
     <View className="flex-row gap-2">
       <IconButton
-        icon={ChevronLeft}
+        icon={ArrowLeft}
         accessibilityLabel="Previous day"
         onPress={() => onChange(dayIndex - 1)}
       />
       <IconButton
-        icon={ChevronRight}
+        icon={ArrowRight}
         accessibilityLabel="Next day"
         isDisabled={dayIndex >= lastDayIndex}
         onPress={() => onChange(dayIndex + 1)}

@@ -21,12 +21,13 @@ export function ReadingRow({ reading, isFirst, isLast }: ReadingRowProps) {
   const formatter = useFormatter();
   const range = classifyGlucose(reading.glucose, getTargetRange(useProfile()));
   const value = formatter.formatGlucoseValue(reading.glucose);
-  const description = `${value} ${formatter.glucoseUnitLabel} at ${formatter.formatTime(reading)}`;
+  const amount = `${value} ${formatter.glucoseUnitLabel}`;
+  const time = formatter.formatTime(reading);
 
   const confirmDeletion = async () => {
     const isConfirmed = await requestConfirmation({
       title: 'Delete this reading?',
-      message: `${description} will leave your charts and statistics.`,
+      message: `${amount} at ${time} will leave your charts and statistics.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });
@@ -42,11 +43,13 @@ export function ReadingRow({ reading, isFirst, isLast }: ReadingRowProps) {
       {!isFirst && <Divider />}
       <Pressable
         role="button"
-        aria-label={`${description}, ${GLUCOSE_RANGE_LABELS[range]}`}
+        aria-label={`${time}, ${GLUCOSE_RANGE_LABELS[range]}, ${amount}`}
         onPress={confirmDeletion}
         className="min-h-12 flex-row flex-wrap content-center items-center gap-x-4 py-1 active:opacity-60"
       >
-        <Text variant="bodyStrong">{formatter.formatTime(reading)}</Text>
+        <Text variant="bodyStrong" className="tabular-nums">
+          {time}
+        </Text>
         <Text variant="caption" tone={range} className="grow">
           {GLUCOSE_RANGE_LABELS[range]}
         </Text>
