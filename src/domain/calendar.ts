@@ -1,11 +1,10 @@
-import {
-  addMonths,
-  differenceInCalendarDays,
-  eachWeekOfInterval,
-  endOfMonth,
-  startOfMonth,
-  type Day,
-} from 'date-fns';
+// Imported by path: the package's index adds about 300 modules to the bundle.
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import type { Day } from 'date-fns';
 
 import { listIntegers } from './statistics/aggregates';
 
