@@ -7,7 +7,7 @@ import { TONE_CLASSES, type Tone } from './theme';
 export function Badge({ label, tone = 'muted' }: { label: string; tone?: Tone }) {
   return (
     <View className={cn('max-w-full self-start rounded-3xl px-3 py-1.5', TONE_CLASSES[tone].tint)}>
-      <Text variant="label" tone={tone}>
+      <Text variant="label" tone={tone} className="text-center">
         {label}
       </Text>
     </View>

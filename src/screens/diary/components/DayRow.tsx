@@ -27,7 +27,8 @@ export function DayRow({ row, isFirst, isLast, onOpenDay }: DayRowProps) {
         isLast ? 'rounded-b-3xl' : '-mb-px pb-px',
       )}
     >
-      {!isFirst && <View className="mx-4 h-px bg-separator" />}
+      {/* The top margin keeps the separator outside the previous row's overlap. */}
+      {!isFirst && <View className="mx-4 mt-px h-px bg-separator" />}
       {row.kind === 'sensor' && <SensorSummaryRow summary={row.summary} onPress={openDay} />}
       {row.kind === 'low' && <SensorLowRow low={row.low} onPress={openDay} />}
       {row.kind === 'entry' && <EntryRow entry={row.entry} />}
