@@ -10,6 +10,7 @@ const previewUrl = process.env.PREVIEW_URL;
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 15_000 },
