@@ -1,5 +1,11 @@
 import type { Food, Insulin, Medication } from '@/domain/catalog';
-import type { DoseKind, Entry, EntryValues, GlucoseContext } from '@/domain/entries';
+import {
+  createMealValues,
+  type DoseKind,
+  type Entry,
+  type EntryValues,
+  type GlucoseContext,
+} from '@/domain/entries';
 import { createGlucoseValue } from '@/domain/glucose';
 import { DAY_MS, MINUTE_MS, resolveLocalTime, type TimeZone, type ZonedTime } from '@/domain/time';
 
@@ -40,24 +46,11 @@ export function resolvePlannedEntries(
   });
 }
 
-export function createCarbsValues(carbsG: number): EntryValues<'meal'> {
-  return {
-    type: 'meal',
-    carbsG,
-    kcal: null,
-    proteinG: null,
-    fatG: null,
-    foodId: null,
-    foodName: null,
-    isLowTreatment: false,
-  };
-}
-
 export function createFoodValues(food: Food, portionScale = 1): EntryValues<'meal'> {
   const scaleToPortion = (per100G: number) =>
     Math.round((per100G * food.portionG * portionScale) / 100);
   return {
-    ...createCarbsValues(scaleToPortion(food.carbsPer100G)),
+    ...createMealValues(scaleToPortion(food.carbsPer100G)),
     kcal: food.kcalPer100G && scaleToPortion(food.kcalPer100G),
     proteinG: food.proteinPer100G && scaleToPortion(food.proteinPer100G),
     fatG: food.fatPer100G && scaleToPortion(food.fatPer100G),

@@ -1,10 +1,10 @@
 import Papa from 'papaparse';
 
-import type { EntryValues } from '@/domain/entries';
+import { createMealValues, type EntryValues } from '@/domain/entries';
 import { compareByTime, createZonedTime, type TimeZone } from '@/domain/time';
 
 import { createSampleReading } from './glucoseModel';
-import { createCarbsValues, createDoseValues, createSampleEntry } from './plannedEntries';
+import { createDoseValues, createSampleEntry } from './plannedEntries';
 import { LONG_INSULIN, RAPID_INSULIN } from './sampleCatalog';
 import { EMPTY_DIARY, type SampleDiary } from './sampleDiary';
 
@@ -31,7 +31,7 @@ function parseRow(timeText = '', amountText = '') {
 function createEventValues(kind: string | undefined, amount: number): EntryValues {
   switch (kind) {
     case 'carbs_grams':
-      return createCarbsValues(amount);
+      return createMealValues(amount);
     case 'bolus_units':
       return createDoseValues(RAPID_INSULIN, 'bolus', amount);
     case 'basal_units':

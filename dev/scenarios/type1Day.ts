@@ -1,5 +1,6 @@
+import { createMealValues } from '@/domain/entries';
+
 import {
-  createCarbsValues,
   createDoseValues,
   createFingerPrickValues,
   createFoodValues,
@@ -81,7 +82,7 @@ function addLow(day: Type1Day, dayIndex: number, random: DayRandom) {
   day.entries.push({
     key: 'low-treatment',
     minute: minute - 8,
-    values: { ...createCarbsValues(carbsG), foodName: name, isLowTreatment: true },
+    values: { ...createMealValues(carbsG), foodName: name, isLowTreatment: true },
   });
   day.effects.push({ minute: minute + 10, peakMinutes: 50, amplitudeMgdl: 25 });
   if (isBelowRange) {

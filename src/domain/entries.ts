@@ -88,6 +88,20 @@ export type EntryValues<Type extends EntryType = EntryType> = {
   [Key in Type]: Omit<EntryOf<Key>, keyof CommonEntryFields>;
 }[Type];
 
+/** A meal without nutrition values or a saved food. */
+export function createMealValues(carbsG: number, foodName = ''): EntryValues<'meal'> {
+  return {
+    type: 'meal',
+    carbsG,
+    kcal: null,
+    proteinG: null,
+    fatG: null,
+    foodId: null,
+    foodName: foodName || null,
+    isLowTreatment: false,
+  };
+}
+
 export function filterEntries<Type extends EntryType>(
   entries: readonly Entry[],
   type: Type,

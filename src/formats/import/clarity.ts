@@ -1,10 +1,10 @@
-import type { DoseKind } from '@/domain/entries';
+import { createMealValues, type DoseKind } from '@/domain/entries';
 import { SECOND_MS, type ZonedTime } from '@/domain/time';
 import type { GlucoseUnit } from '@/domain/units';
 
 import { findGlucoseUnit } from '../text/cellValues';
 import { type CreateCsvImporter, type CsvImporter, hasMovedColumn } from './csvLayout';
-import { createDoseValues, createMealValues, createMeterValues } from './entryValues';
+import { createDoseValues, createMeterValues } from './entryValues';
 import { MAX_AMOUNTS, type MeasurementRange, METER_RANGE, type RowReader } from './rowReader';
 
 const COLUMNS = {

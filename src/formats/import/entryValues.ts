@@ -15,19 +15,6 @@ export function createDoseValues(units: number, kind: DoseKind): EntryValues<'in
   };
 }
 
-export function createMealValues(carbsG: number, foodName = ''): EntryValues<'meal'> {
-  return {
-    type: 'meal',
-    carbsG,
-    kcal: null,
-    proteinG: null,
-    fatG: null,
-    foodId: null,
-    foodName: foodName || null,
-    isLowTreatment: false,
-  };
-}
-
 export function createMeterValues(
   glucose: GlucoseValue,
   context: GlucoseContext | null = null,

@@ -1,11 +1,11 @@
-import type { DoseKind } from '@/domain/entries';
+import { createMealValues, type DoseKind } from '@/domain/entries';
 import { createGlucoseValue, type GlucoseValue } from '@/domain/glucose';
 import { MINUTE_MS, type ZonedTime } from '@/domain/time';
 import { convertToMmol, type GlucoseUnit } from '@/domain/units';
 
 import { findGlucoseUnit, parseCellNumber } from '../text/cellValues';
 import { type CreateCsvImporter, type CsvImporter, hasMovedColumn } from './csvLayout';
-import { createDoseValues, createMealValues, createMeterValues } from './entryValues';
+import { createDoseValues, createMeterValues } from './entryValues';
 import { MAX_AMOUNTS, type MeasurementRange, METER_RANGE, type RowReader } from './rowReader';
 
 const COLUMNS = {

@@ -1,9 +1,14 @@
-import type { DoseKind, EntryValues, GlucoseContext } from '@/domain/entries';
+import {
+  createMealValues,
+  type DoseKind,
+  type EntryValues,
+  type GlucoseContext,
+} from '@/domain/entries';
 import { type A1cUnit, convertToA1cPercent, convertToKg, type WeightUnit } from '@/domain/units';
 
 import { findGlucoseUnit, parseCellNumber } from '../text/cellValues';
 import { type CreateCsvImporter, hasMovedColumn } from './csvLayout';
-import { createDoseValues, createMealValues, createMeterValues } from './entryValues';
+import { createDoseValues, createMeterValues } from './entryValues';
 import { MAX_AMOUNTS, METER_RANGE, type RowReader } from './rowReader';
 
 const COLUMNS = {

@@ -25,6 +25,15 @@ it('offers a type 2 profile without a lab result the form to add one', async () 
   expect(screen.getByRole('radio', { name: 'Lab HbA1c' })).toBeChecked();
 });
 
+it('opens the meal form from a ratio that needs more data', async () => {
+  await renderApp();
+  await openTab('Insights');
+  await pressButton(/^Breakfast/);
+  await pressButton('Add a meal');
+
+  expect(screen.getByRole('radio', { name: 'Meal' })).toBeChecked();
+});
+
 describe('a reading that arrives while the tab is hidden', () => {
   async function hideTabAndAddReading() {
     const { services } = await renderApp();

@@ -1,5 +1,5 @@
 import type { Medication } from '@/domain/catalog';
-import type { Entry, EntryOf, EntryValues } from '@/domain/entries';
+import { createMealValues, type Entry, type EntryOf, type EntryValues } from '@/domain/entries';
 import {
   type CurrentLow,
   findCurrentLow,
@@ -26,16 +26,7 @@ export class QuickLogService {
   }
 
   logLowTreatment({ name, carbsG }: LowTreatment): Entry {
-    return this.logEntry({
-      type: 'meal',
-      carbsG,
-      kcal: null,
-      proteinG: null,
-      fatG: null,
-      foodId: null,
-      foodName: name,
-      isLowTreatment: true,
-    });
+    return this.logEntry({ ...createMealValues(carbsG, name), isLowTreatment: true });
   }
 
   /** Whether `entry` is so new that a tap on its buttons belongs to the act of logging it. */
